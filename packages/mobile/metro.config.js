@@ -1,0 +1,9 @@
+// Metro watches the whole workspace, where the shared package and the hoisted
+// node_modules are.
+
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../..')],
+});
