@@ -1,15 +1,32 @@
 // One reading of the phone's position. The library asks for permission itself.
 
-import Geolocation, {
-  type GeolocationOptions,
-} from '@react-native-community/geolocation';
+import Geolocation from '@react-native-community/geolocation';
 import { MINUTE, SECOND } from '@spanlight/shared';
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { LocateResult, Locator } from '../device';
+
+interface Reading {
+  enableHighAccuracy: boolean;
+  maximumAge: number;
+}
 
 const TIMEOUT = 15 * SECOND;
 
-function readPosition(options: GeolocationOptions): Promise<LocateResult> {
+/**
+ * On Android the library would ask for an exact position at every reading, even
+ * of someone who chose an approximate one and when that is enough.
+ */
+async function askOnlyIfNeeded({ enableHighAccuracy }: Reading): Promise<void> {
+  const mayApproximate = await PermissionsAndroid.check(
+    'android.permission.ACCESS_COARSE_LOCATION'
+  );
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: mayApproximate && !enableHighAccuracy,
+  });
+}
+
+async function readPosition(reading: Reading): Promise<LocateResult> {
+  if (Platform.OS === 'android') await askOnlyIfNeeded(reading);
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -22,7 +39,7 @@ function readPosition(options: GeolocationOptions): Promise<LocateResult> {
         resolve(
           error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'
         ),
-      { ...options, timeout: TIMEOUT }
+      { ...reading, timeout: TIMEOUT }
     );
   });
 }

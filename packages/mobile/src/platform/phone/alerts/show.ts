@@ -45,7 +45,7 @@ export async function showAlert({
       pressAction: { id: 'default' },
     },
     ios: {
-      threadId: bridgeId ?? tag,
+      threadId: tag,
       sound: 'default',
       interruptionLevel: 'timeSensitive',
     },
