@@ -140,7 +140,8 @@ export async function serveGateway(
     },
     connectionsMade: () => connectionsMade,
     async stop() {
-      for (const session of sessions) session.destroy();
+      // The caller may be inside a session's callback, where this is unsafe.
+      setImmediate(() => sessions.forEach(session => session.destroy()));
       await once(server.close(), 'close');
     },
   };

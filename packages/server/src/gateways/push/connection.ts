@@ -133,7 +133,8 @@ export class Connection {
     }
     if (this.isIdle) {
       clearInterval(this.timer);
-      this.session.destroy();
+      // Node 20 can crash if a session is destroyed inside its own callback.
+      setImmediate(() => this.session.destroy());
     }
   }
 
