@@ -1,5 +1,6 @@
 // What the phone and the server must agree on: schemas and pure rules. No I/O.
 
+export * from './contract/client';
 export * from './contract/endpoint';
 export * from './contract/endpoints';
 export * from './contract/live';

@@ -69,6 +69,8 @@ const settingsSchema = z
     APPLE_TEAM_ID: text.optional(),
     APPLE_SIGN_IN_KEY_ID: text.optional(),
     APPLE_SIGN_IN_KEY: pem.optional(),
+    APPLE_SERVICE_ID: text.optional(),
+    APPLE_REDIRECT_URL: address.optional(),
     GOOGLE_CLIENT_IDS: list.optional(),
     FACEBOOK_APP_ID: text.optional(),
 

@@ -10,17 +10,14 @@ import {
 } from '@spanlight/shared';
 import type { Request, Router } from 'express';
 import type { z } from 'zod';
+import type { Driver } from '../services/accounts/sessions';
+import type { Shift } from '../services/moderation/shifts';
 
-interface Driver {
-  uid: string;
-  sessionHash: string;
-}
-
-export interface Callers extends Record<Access, object> {
+interface Callers extends Record<Access, object> {
   anyone: object;
   account: Driver;
   pro: Driver;
-  moderator: { moderator: string; sessionHash: string };
+  moderator: Shift;
 }
 
 /** Each takes a bearer token and returns the caller, or throws a Refusal. */

@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   suspended: 403,
   not_found: 404,
   not_up: 409,
+  already_done: 409,
   no_device: 409,
   too_large: 413,
   rate_limited: 429,

@@ -55,6 +55,11 @@ export function timeInWords(
   return minuteInWords(localTime(at, tz).minute, language);
 }
 
+/** Spanish puts an article before a time: "la 1:05", but "las 2:05". */
+export function withSpanishArticle(time: string): string {
+  return `${time.startsWith('1:') ? 'la' : 'las'} ${time}`;
+}
+
 /** "EST" or "PDT". */
 export function zoneInWords(at: number, tz: TimeZone): string {
   return moment.tz(at, tz).zoneAbbr();

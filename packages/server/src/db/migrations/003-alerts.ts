@@ -22,11 +22,14 @@ create index alert_windows_by_bridge on alert_windows (bridge_id, uid)
 create table down_watches (
   uid uuid not null references users on delete cascade,
   bridge_id text not null,
-  created_at timestamptz not null,
+  status_version bigint not null,
   expires_at timestamptz not null,
   primary key (uid, bridge_id)
 );
 create index down_watches_by_bridge on down_watches (bridge_id, uid);
+
+create index users_paused on users (uid) include (alerts_paused_until)
+  where alerts_paused_until is not null;
 
 create table devices (
   id integer generated always as identity primary key,

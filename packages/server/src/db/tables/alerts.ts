@@ -19,7 +19,8 @@ export interface AlertTables {
   down_watches: {
     uid: string;
     bridge_id: string;
-    created_at: Date;
+    /** The version of the "up" status on which it was opened. */
+    status_version: string;
     expires_at: Date;
   };
   devices: {

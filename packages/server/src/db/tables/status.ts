@@ -39,7 +39,7 @@ export interface StatusTables {
     duration_sec: number | null;
     source: Source;
   };
-  /** When an official source covered a bridge. Spans may overlap. */
+  /** When an official source covered a bridge. No span lies inside another. */
   watch_spans: { bridge_id: string; from_at: Date; to_at: Date };
   regulations: {
     citation: string;

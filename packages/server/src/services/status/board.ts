@@ -16,7 +16,7 @@ import type { Core } from '../core';
 import { readStatuses, toBridgeStatus } from './statusRows';
 
 export interface Board {
-  /** `change` is for what a driver would notice; `update` follows any re-read. */
+  /** `change` is for what a driver would notice; `update` is for any. */
   events: EventEmitter<{ change: [BridgeStatus]; update: [] }>;
   statusOf(bridgeId: string): BridgeStatus;
   all(): StatusBoard;
@@ -44,6 +44,7 @@ export function createBoard({ db, clock }: Core): Board {
     // Two re-reads can finish out of order.
     if (before && before.version >= status.version) return;
     held.set(status.bridgeId, status);
+    events.emit('update');
 
     const now = clock.now();
     const looksSame =
@@ -62,7 +63,6 @@ export function createBoard({ db, clock }: Core): Board {
     async reread() {
       const stored = await readStatuses(db, BRIDGE_IDS, { lock: false });
       stored.map(toBridgeStatus).forEach(take);
-      events.emit('update');
     },
   };
 }

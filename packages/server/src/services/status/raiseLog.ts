@@ -8,7 +8,7 @@ import type { Observation } from './statusRule';
 /** Feeds flap. Raises closer together than this are one raise in history. */
 export const JOIN_RAISES_WITHIN = 60 * SECOND;
 
-const TYPICAL_SAMPLE = 50;
+export const TYPICAL_SAMPLE = 50;
 
 export interface RaiseEnd {
   downAt: number | null;

@@ -1,0 +1,16 @@
+// Whether the app is on the screen. A system dialog over it still counts.
+
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export function useInFront(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState !== 'background'
+  );
+}

@@ -1,0 +1,43 @@
+// The one way in which the app calls the server. It deals with the two
+// refusals that mean the same everywhere: signed out, and no longer Pro.
+
+import {
+  Refusal,
+  type CallInput,
+  type Endpoint,
+  type Reply,
+} from '@spanlight/shared';
+import { problemOf } from '../helpers/problem';
+import type { Thunk } from '../store';
+import { accountChanged, accountLeft } from '../store/account';
+import { replies } from '../store/replies';
+
+export function forgetSession(): Thunk {
+  return (send, _state, { backend, secrets }) => {
+    backend.authorize(null);
+    send(accountLeft());
+    send(replies.util.resetApiState());
+    return secrets.clear();
+  };
+}
+
+export function ask<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>
+): Thunk<Promise<Reply<E>>> {
+  return async (send, state, { backend }) => {
+    const askedAs = state().account.user?.uid;
+    const isSameAccount = (): boolean => state().account.user?.uid === askedAs;
+    try {
+      const reply = await backend.call(endpoint, input);
+      if (endpoint.access === 'anyone' || isSameAccount()) return reply;
+      throw new Refusal('unauthorized', 'The account changed meanwhile.');
+    } catch (error) {
+      const problem = isSameAccount() && problemOf(error);
+      if (problem === 'unauthorized') await send(forgetSession());
+      if (problem === 'pro_required')
+        send(accountChanged({ entitlement: null }));
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,36 @@
+// What is true of this phone at the moment: its time, link and position.
+
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Position } from '@spanlight/shared';
+import type { PermissionState } from '../platform/push';
+
+export interface PhoneState {
+  /** The server's time, as well as we know it. Every rule reads this. */
+  now: number;
+  /** How far the phone's own clock is behind the server's. */
+  skew: number;
+  offline: boolean;
+  position: Position | null;
+  alertPermission: PermissionState;
+}
+
+const initialState: PhoneState = {
+  now: 0,
+  skew: 0,
+  offline: false,
+  position: null,
+  alertPermission: 'undetermined',
+};
+
+export const phoneSlice = createSlice({
+  name: 'phone',
+  initialState,
+  reducers: {
+    phoneChanged: (state, { payload }: PayloadAction<Partial<PhoneState>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { phoneChanged } = phoneSlice.actions;
