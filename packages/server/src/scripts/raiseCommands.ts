@@ -31,7 +31,14 @@ export function addRaiseCommands(program: Command, withCore: WithCore): void {
     .argument('<file>', "Seattle's JSON log, or a CSV of bridgeId,upAt,downAt")
     .action((file: string, hints: FileHints) =>
       withCore(async ({ db, clock }) => {
-        const rows = await readRaiseFile(file, clock.now(), hints);
+        const rows = await readRaiseFile(file, clock.now(), hints).catch(
+          (cause: Error) => {
+            throw new Error(
+              `Nothing was imported from ${file}.\n${cause.message}`,
+              { cause }
+            );
+          }
+        );
         const counts = await storeLogs(db, toBridgeLogs(rows));
         const { added, known, completed } = counts;
         console.log(

@@ -37,6 +37,7 @@ const BY_NAME = new Map(
 );
 
 function bridgeCalled(name: string, isCity: boolean): CatalogBridge {
+  if (!name) throw new BadRow('it names no bridge.');
   const bridge =
     BY_NAME.get(plainName(name)) ??
     CATALOG.find(

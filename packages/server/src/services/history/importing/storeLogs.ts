@@ -111,6 +111,9 @@ export function storeLogs(db: Db, logs: BridgeLog[]): Promise<ImportCounts> {
       counts.completed += completions.size;
     }
 
+    // Until it knows the new size, PostgreSQL sorts all raises to find the last 50.
+    await sql`analyze raises`.execute(tx);
+
     // Polls write spans too, and wait from here on, so this comes last.
     await sql`lock table watch_spans in exclusive mode`.execute(tx);
     for (const log of logs) await addWatch(tx, log);
