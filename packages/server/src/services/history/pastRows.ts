@@ -4,6 +4,7 @@
 import { toIso, toIsoOrNull, type RaiseEvent } from '@spanlight/shared';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { JOIN_RAISES_WITHIN } from '../status/raiseLog';
 import type { Past } from './past';
 import { mergeSpans, type Span } from './spans';
 
@@ -16,12 +17,16 @@ export async function readPasts(
   db: Db,
   periods: BridgePeriod[]
 ): Promise<(BridgePeriod & Past)[]> {
+  // No more can fit. Without the bound, PostgreSQL judges the query by the
+  // table's size, and spends longer compiling it than running it.
+  const longest = Math.max(...periods.map(({ from, to }) => to - from));
+  const mostRaises = Math.ceil(longest / JOIN_RAISES_WITHIN);
   const { rows } = await sql<BridgePeriod & Past>`
     select period.*,
       to_json(array(
         select round(date_part('epoch', up_at) * 1000)::bigint from raises
         where bridge_id = "bridgeId" and up_at >= since and up_at < until
-        order by up_at
+        order by up_at limit ${mostRaises}
       )) as "upTimes",
       to_json(array(
         select json_build_object(
@@ -32,8 +37,11 @@ export async function readPasts(
           select coalesce(max(from_at), since) from watch_spans
           where bridge_id = "bridgeId" and from_at <= since)
       )) as watched
-    from json_to_recordset(${JSON.stringify(periods)})
-        as period ("bridgeId" text, "from" float8, "to" float8),
+    from unnest(
+        ${periods.map(period => period.bridgeId)}::text[],
+        ${periods.map(period => period.from)}::float8[],
+        ${periods.map(period => period.to)}::float8[]
+      ) as period ("bridgeId", "from", "to"),
       to_timestamp("from" / 1000) as since,
       to_timestamp("to" / 1000) as until
   `.execute(db);
