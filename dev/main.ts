@@ -64,6 +64,8 @@ async function main(): Promise<void> {
     root: fileURLToPath(new URL('preview', import.meta.url)),
     server: { middlewareMode: true, hmr: { server: host.server } },
   });
+  // Vite's first run prepares the libraries, which would starve the server.
+  await vite.warmupRequest('react');
   let product = await begin(host, live);
 
   host.app.post('/sim/reset', async (_request, response) => {

@@ -20,6 +20,8 @@ import type { TFunction } from 'i18next';
 
 const METRES_PER_MILE = 1609.344;
 
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 export interface Wording {
   t: TFunction;
   language: Language;
@@ -28,8 +30,8 @@ export interface Wording {
   distance(metres: number): string;
   /** In the bridge's zone, which is named when the phone's differs. */
   time(at: number | string, tz: TimeZone): string;
-  /** As `time`, with the date too when that is not today. */
-  timeAndDate(at: string, tz: TimeZone, now: number): string;
+  /** As `time`, with the date too unless it is that of `now`. */
+  timeAndDate(at: string, tz: TimeZone, now?: number): string;
   phoneTime(at: number | string): string;
   /** "Monday, Jan 11" */
   date(date: string): string;
@@ -83,7 +85,7 @@ export function wordingFor(t: TFunction, language: Language): Wording {
     },
     timeAndDate(at, tz, now) {
       const day = localTime(Date.parse(at), tz).date;
-      const isToday = day === localTime(now, tz).date;
+      const isToday = now !== undefined && day === localTime(now, tz).date;
       return isToday
         ? time(at, tz)
         : `${dateInWords(day, language)}, ${time(at, tz)}`;

@@ -50,6 +50,6 @@ export function openStore(
         // These walk the whole state on every tick of the clock.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(replies.middleware),
   });
 }

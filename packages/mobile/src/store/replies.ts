@@ -1,11 +1,11 @@
 // The cache of what screens ask for while they are open. Each service file
 // adds its own queries.
 
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { toQueryResult } from '../helpers/problem';
 
-type Call = ThunkAction<Promise<unknown>, never, never, UnknownAction>;
+/** A query is a thunk that calls the server. */
+type Call = () => Promise<unknown>;
 
 export const replies = createApi({
   reducerPath: 'replies',

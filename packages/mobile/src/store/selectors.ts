@@ -12,6 +12,10 @@ export function thisMinute({ phone }: State): number {
   return phone.now - (phone.now % MINUTE);
 }
 
+export function isAdvanced({ preferences }: State): boolean {
+  return preferences.viewMode === 'advanced';
+}
+
 export function isSignedIn({ account }: State): boolean {
   return account.user !== null;
 }

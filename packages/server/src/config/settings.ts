@@ -1,6 +1,7 @@
 // Every setting, checked once at start. A part whose settings are missing is
 // off; a setting that is present but wrong stops the server.
 
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const text = z.string().trim();
@@ -13,10 +14,18 @@ const pem = text
   .transform(value => value.replaceAll('\\n', '\n'))
   .pipe(z.string().startsWith('-----BEGIN', 'must be the text of a PEM file'));
 
+const privateKey = pem.refine(value => {
+  try {
+    return createPrivateKey(value);
+  } catch {
+    return false;
+  }
+}, 'is not a private key');
+
 const serviceAccountSchema = z.object({
   project_id: text,
   client_email: text,
-  private_key: pem,
+  private_key: privateKey,
   token_uri: address,
 });
 export type ServiceAccount = z.infer<typeof serviceAccountSchema>;
@@ -68,7 +77,7 @@ const settingsSchema = z
     APP_ID: text.default('app.spanlight'),
     APPLE_TEAM_ID: text.optional(),
     APPLE_SIGN_IN_KEY_ID: text.optional(),
-    APPLE_SIGN_IN_KEY: pem.optional(),
+    APPLE_SIGN_IN_KEY: privateKey.optional(),
     APPLE_SERVICE_ID: text.optional(),
     APPLE_REDIRECT_URL: address.optional(),
     GOOGLE_CLIENT_IDS: list.optional(),
@@ -76,7 +85,7 @@ const settingsSchema = z
 
     APNS_URL: address.default('https://api.push.apple.com'),
     APNS_KEY_ID: text.optional(),
-    APNS_KEY: pem.optional(),
+    APNS_KEY: privateKey.optional(),
     FCM_URL: address.default('https://fcm.googleapis.com'),
     FCM_SERVICE_ACCOUNT: serviceAccount.optional(),
 

@@ -18,7 +18,7 @@ export const MINUTES_PER_DAY = DAY / MINUTE;
 /** How far the zone's wall clock is ahead of UTC at an instant. */
 export function zoneOffset(at: number, tz: TimeZone): number {
   const zone = moment.tz.zone(tz);
-  if (!zone) throw new Error(`Time zone ${tz} is missing from zones.json`);
+  if (!zone) throw new Error(`Time zone ${tz} is missing from zones.ts`);
   return -zone.utcOffset(at) * MINUTE;
 }
 

@@ -2,8 +2,8 @@
 // would add most of a megabyte to the phone's bundle.
 
 import moment from 'moment-timezone/moment-timezone.js';
-import zones from './zones.json';
+import { ZONES } from './zones';
 
-moment.tz.add(zones);
+moment.tz.add(ZONES);
 
 export { moment };

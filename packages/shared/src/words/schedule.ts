@@ -43,19 +43,25 @@ const WORDS = {
   },
 };
 
-/** "weekdays, 7:00 AM to 9:00 AM" */
-export function hoursInWords(
-  { days, start, end }: Pick<Period, 'days' | 'start' | 'end'>,
+/** "7:00 AM to 9:00 AM" */
+export function rangeInWords(
+  { start, end }: Pick<Period, 'start' | 'end'>,
   language: Language
 ): string {
-  const hours =
-    start === '00:00' && end === '24:00'
-      ? WORDS[language].allDay
-      : WORDS[language].hours(
-          minuteInWords(toMinute(start), language),
-          minuteInWords(toMinute(end), language)
-        );
-  return `${daysInWords(days, language)}, ${hours}`;
+  return start === '00:00' && end === '24:00'
+    ? WORDS[language].allDay
+    : WORDS[language].hours(
+        minuteInWords(toMinute(start), language),
+        minuteInWords(toMinute(end), language)
+      );
+}
+
+/** "weekdays, 7:00 AM to 9:00 AM" */
+export function hoursInWords(
+  period: Pick<Period, 'days' | 'start' | 'end'>,
+  language: Language
+): string {
+  return `${daysInWords(period.days, language)}, ${rangeInWords(period, language)}`;
 }
 
 function seasonInWords({ season }: Period, language: Language): string {

@@ -1,0 +1,49 @@
+// A tinted message that stays in view, with an optional way to act on it.
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../theme/metrics';
+import { usePalette, type Tone } from '../../theme/palette';
+import Copy from './Copy';
+import Glyph from './Glyph';
+import { TriangleAlert, type Icon } from './icons';
+import Row from './Row';
+import Tap from './Tap';
+
+interface BannerProps {
+  text: string;
+  tone?: Tone;
+  icon?: Icon;
+  action?: { label: string; onPress(): void };
+}
+
+export default function Banner({
+  text,
+  tone = 'caution',
+  icon = TriangleAlert,
+  action,
+}: BannerProps): ReactElement {
+  const backgroundColor = usePalette().tint[tone];
+  return (
+    <Row aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      <Glyph icon={icon} ink={tone} size={SIZE.smallIcon} />
+      <Copy type="label" ink={tone} style={styles.text}>
+        {text}
+      </Copy>
+      {action && (
+        <Tap onPress={() => action.onPress()} style={styles.action}>
+          <Copy type="label" ink={tone} centred style={styles.link}>
+            {action.label}
+          </Copy>
+        </Tap>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.m },
+  text: { flex: 1, paddingVertical: 10 },
+  action: { minWidth: SIZE.target, maxWidth: '40%' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,36 @@
+// The icons that we use, one by one: the whole set would add 1.9 MB.
+
+export type { LucideIcon as Icon } from 'lucide-react-native';
+export { default as Ban } from 'lucide-react-native/icons/ban';
+export { default as Bell } from 'lucide-react-native/icons/bell';
+export { default as BellOff } from 'lucide-react-native/icons/bell-off';
+export { default as BellRing } from 'lucide-react-native/icons/bell-ring';
+export { default as CalendarClock } from 'lucide-react-native/icons/calendar-clock';
+export { default as ChartColumn } from 'lucide-react-native/icons/chart-column';
+export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
+export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
+export { default as ExternalLink } from 'lucide-react-native/icons/external-link';
+export { default as Hourglass } from 'lucide-react-native/icons/hourglass';
+export { default as Info } from 'lucide-react-native/icons/info';
+export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as LogOut } from 'lucide-react-native/icons/log-out';
+export { default as MapPin } from 'lucide-react-native/icons/map-pin';
+export { default as Megaphone } from 'lucide-react-native/icons/megaphone';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Radar } from 'lucide-react-native/icons/radar';
+export { default as Settings } from 'lucide-react-native/icons/settings';
+export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
+export { default as Ship } from 'lucide-react-native/icons/ship';
+export { default as Sparkles } from 'lucide-react-native/icons/sparkles';
+export { default as Star } from 'lucide-react-native/icons/star';
+export { default as Timer } from 'lucide-react-native/icons/timer';
+export { default as Trash } from 'lucide-react-native/icons/trash';
+export { default as TrendingUp } from 'lucide-react-native/icons/trending-up';
+export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-alert';
+export { default as User } from 'lucide-react-native/icons/user';
+export { default as Users } from 'lucide-react-native/icons/users';
+export { default as VideoOff } from 'lucide-react-native/icons/video-off';
+export { default as WifiOff } from 'lucide-react-native/icons/wifi-off';
