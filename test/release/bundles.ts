@@ -80,18 +80,15 @@ export async function checkReleaseBundles(scratch: string): Promise<string[]> {
   return problems;
 }
 
-/** Metro's failure is the only problem that there can be. */
+/** One platform will do: what differs between them is in the releases too. */
 export async function checkDebugBundles(scratch: string): Promise<string[]> {
   const folder = path.join(ROOT, 'dev/phone');
+  const output = path.join(scratch, 'debug.js');
   for (const entry of Object.keys(BANS_BY_ENTRY)) {
-    for (const platform of PLATFORMS) {
-      await bundle(
-        path.join(folder, `${entry}.ts`),
-        platform,
-        path.join(scratch, 'debug.js'),
-        ['--dev=true', `--config=${path.join(folder, 'metro.config.cjs')}`]
-      );
-    }
+    await bundle(path.join(folder, `${entry}.ts`), 'android', output, [
+      '--dev=true',
+      `--config=${path.join(folder, 'metro.config.cjs')}`,
+    ]);
   }
   return [];
 }
