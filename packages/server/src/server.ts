@@ -1,6 +1,7 @@
 // The production entry: reads the settings, builds the real gateways, listens.
 
 import { once } from 'node:events';
+import type { AddressInfo, Server } from 'node:net';
 import { SECOND } from '@spanlight/shared';
 import { collectDefaultMetrics } from 'prom-client';
 import { startBackend } from './backend';
@@ -22,13 +23,19 @@ async function main(): Promise<void> {
     log,
   });
 
+  async function listen(listener: Server, port: number): Promise<number> {
+    await once(listener.listen(port, HOST), 'listening');
+    return (listener.address() as AddressInfo).port;
+  }
+
+  let metricsPort: number | undefined;
   if (METRICS_PORT !== undefined) {
     collectDefaultMetrics({ register: core.metrics.registry });
     const metrics = metricsServer(core.metrics, services);
-    await once(metrics.listen(METRICS_PORT, HOST), 'listening');
+    metricsPort = await listen(metrics, METRICS_PORT);
   }
-  await once(server.listen(PORT, HOST), 'listening');
-  log.info({ address: server.address() }, 'Spanlight is listening');
+  const port = await listen(server, PORT);
+  log.info({ port, metricsPort }, 'Spanlight is listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   log.info('Finishing the work in hand');

@@ -18,6 +18,9 @@ export function connectionOptions(url: string): pg.ClientConfig {
     // Without these, a connection that dies silently holds its work for ever.
     connectionTimeoutMillis: 4 * SECOND,
     query_timeout: 8 * SECOND,
+    // Only in this mode does pg drop a connection whose query timed out, and
+    // not hand it to the next caller.
+    pipeline: true,
     // Frees the row locks of a process that has lost its connection.
     idle_in_transaction_session_timeout: 10 * SECOND,
     keepAlive: true,

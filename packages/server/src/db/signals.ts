@@ -4,8 +4,9 @@
 import { EventEmitter } from 'node:events';
 import { SECOND } from '@spanlight/shared';
 import { sql } from 'kysely';
-import pg from 'pg';
-import { connectionOptions, type Db } from './database';
+import { openPool, type Db } from './database';
+
+const LISTEN_EVERY = 2 * SECOND;
 
 const SIGNALS = [
   'statuses',
@@ -33,36 +34,25 @@ export async function announce(
 
 export async function listenForSignals(url: string): Promise<Signals> {
   const heard = new EventEmitter();
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let closed = false;
-
-  async function connect(): Promise<void> {
-    const attempt = new pg.Client(connectionOptions(url));
-    client = attempt;
-    attempt.on('notification', ({ channel, payload }) =>
+  const pool = openPool(url, { max: 1 }).on('connect', client =>
+    client.on('notification', ({ channel, payload }) =>
       heard.emit(channel, payload)
-    );
-    attempt.on('error', () => void attempt.end());
-    attempt.once('end', () => {
-      if (!closed) retry = setTimeout(() => void connect(), SECOND);
-    });
-    try {
-      await attempt.connect();
-      await attempt.query(SIGNALS.map(name => `listen "${name}"`).join(';'));
-    } catch {
-      await attempt.end();
-    }
-  }
+    )
+  );
+  const listen = (): Promise<unknown> =>
+    pool.query(SIGNALS.map(name => `listen "${name}"`).join(';'));
 
-  await connect();
+  await listen();
+  // Asking again is harmless. It exposes a connection that has died in silence,
+  // and subscribes the one that the pool opens in its place.
+  const timer = setInterval(() => listen().catch(() => {}), LISTEN_EVERY);
+
   return {
     on: (signal, listener) => void heard.on(signal, listener),
-    async close() {
-      closed = true;
-      clearTimeout(retry);
+    close() {
+      clearInterval(timer);
       heard.removeAllListeners();
-      await client.end();
+      return pool.end();
     },
   };
 }

@@ -48,19 +48,28 @@ export async function startJobs(
   // Signals bring news at once; the timers heal a signal that was missed.
   const statuses = task(core, 'statuses', 2 * SECOND, [board.reread]);
   const bridges = task(core, 'bridges', MINUTE, [directory.reread]);
+  const match = (): Promise<void> =>
+    attempt(core, 'alerts', delivery.matchNewEvents);
+
+  const inHand = new Set<Promise<void>>();
+  function begin(run: Task['run']): void {
+    const running = run().finally(() => inHand.delete(running));
+    inHand.add(running);
+  }
   const timers = [statuses, bridges].map(({ run, every }) =>
-    setInterval(run, every)
+    setInterval(begin, every, run)
   );
-  signals.on('statuses', statuses.run);
-  signals.on('bridges', bridges.run);
-  signals.on('alerts', () => attempt(core, 'alerts', delivery.matchNewEvents));
+  signals.on('statuses', () => begin(statuses.run));
+  signals.on('bridges', () => begin(bridges.run));
+  signals.on('alerts', () => begin(match));
   vessels.start();
 
   return {
     tasks: [...onOneProcess, statuses, bridges],
     async stop() {
       timers.forEach(clearInterval);
-      await Promise.all([signals.close(), queues.close(), vessels.stop()]);
+      await Promise.all([signals.close(), vessels.stop(), ...inHand]);
+      await queues.close();
     },
   };
 }

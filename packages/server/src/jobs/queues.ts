@@ -11,6 +11,7 @@ const { Queue, Worker } = withBackend(createPostgresBackend);
 /** Our own tables say what is left to do, so a finished job can go at once. */
 const FORGET = { removeOnComplete: true, removeOnFail: true };
 
+type Closable = { close(): Promise<void> };
 type Enqueue = (jobs: { id: string; priority: number }[]) => Promise<unknown>;
 
 export interface Queues {
@@ -29,12 +30,14 @@ export interface Queues {
 
 export function openQueues(url: string, { log }: Core): Queues {
   const connection = openPool(url, {
-    max: 12,
+    // Each of the seven workers keeps one to listen on.
+    max: 10,
     options: '-c search_path=bullmq',
   });
   // Every queue and worker listens to the one pool.
   connection.setMaxListeners(50);
-  const opened: { close(): Promise<void> }[] = [];
+  const workers: Closable[] = [];
+  const queues: Closable[] = [];
   const onError = (err: Error): void =>
     log.warn({ err }, 'The job queue failed');
 
@@ -51,9 +54,12 @@ export function openQueues(url: string, { log }: Core): Queues {
       stalledInterval: 2 * SECOND,
       maxStalledCount: 100,
       runRetryDelay: SECOND,
+      // In seconds: how late a job starts if the word of it is lost.
+      drainDelay: 1,
     });
     const queue = new Queue(name, { connection });
-    opened.push(worker.on('error', onError), queue.on('error', onError));
+    workers.push(worker.on('error', onError));
+    queues.push(queue.on('error', onError));
     return queue;
   }
 
@@ -81,7 +87,9 @@ export function openQueues(url: string, { log }: Core): Queues {
       ]);
     },
     async close() {
-      await Promise.all(opened.map(part => part.close()));
+      // Workers first: a job that adds to a closed queue would wait for ever.
+      await Promise.all(workers.map(worker => worker.close()));
+      await Promise.all(queues.map(queue => queue.close()));
       await connection.end();
     },
   };

@@ -59,6 +59,12 @@ export function serveSockets(
     recheckAccess: rooms.recheck,
     close() {
       clearInterval(heartbeat);
+      // A phone without signal would never answer a goodbye, so we hang up.
+      for (const { request } of io.sockets.sockets.values()) {
+        request.socket.destroy();
+      }
+      // Or a load balancer could keep one busy connection open for ever.
+      server.maxRequestsPerSocket = 1;
       return io.close();
     },
   };

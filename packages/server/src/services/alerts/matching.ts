@@ -10,7 +10,7 @@ import { findBridge } from '../bridges/findBridge';
 import type { Core } from '../core';
 import type { AlertSubject } from '../outbox/alertEvents';
 
-const PEOPLE_PER_PAGE = 500;
+export const PEOPLE_PER_PAGE = 500;
 const BEFORE_ANY_UID = '00000000-0000-0000-0000-000000000000';
 
 const SWITCH_FOR = {
