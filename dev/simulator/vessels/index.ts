@@ -1,13 +1,12 @@
 // Vessels on the three waterways, heard through a receiver on each.
 
-import { bridgeIdSchema, HOUR, MINUTE, SECOND } from '@spanlight/shared';
+import { bridgeIdSchema, HOUR, MINUTE } from '@spanlight/shared';
 import { z } from 'zod';
 import { findBridge } from '../../../packages/server/src/services/bridges/findBridge';
-import { USUAL_RAISE_SEC } from '../../../packages/server/src/services/vessels/approach';
+import { halfRaise } from '../../../packages/server/src/services/vessels/approach';
 import type { Channel } from '../../../packages/server/src/services/vessels/channel';
 import { AGREEING_FIXES } from '../../../packages/server/src/services/vessels/leg';
 import { WATERWAYS } from '../../../packages/server/src/services/vessels/waterways';
-import { usualRaiseMs } from '../../seed/boatTraffic';
 import type { SimContext, SimPart } from '../part';
 import type { Spans } from '../spans';
 import { isOnChannel, sail, type Boat } from './boat';
@@ -28,9 +27,13 @@ const orderSchema = z.object({
     .optional(),
 });
 
+type TypicalRaiseOf = (bridgeId: string) => Promise<number | null>;
+
 export interface SimulatedVessels extends Required<SimPart> {
   /** Moves every vessel up to the clock, and sends its reports. */
   tick(): Promise<void>;
+  /** With the server's own figure, a vessel is placed at exactly its ETA. */
+  takeTypicalRaisesFrom(source: TypicalRaiseOf): void;
 }
 
 function report(boat: Boat): string {
@@ -52,6 +55,7 @@ export async function simulateVessels(
   let ordered: Boat[] = [];
   let lastTick = clock.now();
   let silent = false;
+  let typicalRaiseOf: TypicalRaiseOf = () => Promise.resolve(null);
 
   function airOver(channel: Channel, say: (boat: Boat) => string): string {
     if (silent) return '';
@@ -93,10 +97,8 @@ export async function simulateVessels(
 
   router.post('/vessels', async (request, response) => {
     const { bridgeId, etaMin, speedKn, name } = orderSchema.parse(request.body);
-    const bridge = findBridge(bridgeId);
-    // Without traffic a bridge has no history, so the server assumes its raise.
-    const raise = traffic ? usualRaiseMs(bridge) : USUAL_RAISE_SEC * SECOND;
-    const crossesIn = etaMin * MINUTE + raise / 2;
+    const typicalSec = await typicalRaiseOf(findBridge(bridgeId).id);
+    const crossesIn = etaMin * MINUTE + halfRaise(typicalSec);
     const boat = launch(voyageTo(bridgeId, { speedKn, crossesIn }), name);
     sailOn();
     ordered.push(boat);
@@ -120,6 +122,7 @@ export async function simulateVessels(
       sailOn();
       return broadcast(report);
     },
+    takeTypicalRaisesFrom: source => void (typicalRaiseOf = source),
     stop: () => Promise.resolve(receivers.forEach(({ stop }) => stop())),
   };
 }

@@ -23,7 +23,7 @@ export type Decoder = (line: string) => AisMessage | null;
 
 /** Some receivers put a tag block before the sentence, or more fields after. */
 const SENTENCE =
-  /![A-Z]{2}VDM,([1-9]),([1-9]),(\d?,\w?),[0-W`-w]{1,168},[0-5]\*[\dA-Fa-f]{2}/;
+  /^(?:\\[^\\]*\\)?(![A-Z]{2}VDM,([1-9]),([1-9]),(\d?,\w?),[0-W`-w]{1,168},[0-5]\*[\dA-Fa-f]{2})/;
 
 const POSITION_TYPES = [1, 2, 3, 18, 19];
 const NAME_TYPES = [5, 19, 24];
@@ -66,7 +66,7 @@ export function createDecoder(): Decoder {
   }
 
   return line => {
-    const [sentence, parts, part, sequence] = SENTENCE.exec(line) ?? [];
+    const [, sentence, parts, part, sequence] = SENTENCE.exec(line) ?? [];
     if (!sentence) return null;
     const fields = new ggencoder.AisDecode(
       sentence,

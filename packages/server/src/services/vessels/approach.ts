@@ -7,7 +7,7 @@ import { UNDER_WAY_KN } from './leg';
 import { isOnRadar, type Track } from './track';
 
 /** Stands in until a bridge has a typical raise of its own. */
-export const USUAL_RAISE_SEC = 300;
+const USUAL_RAISE_SEC = 300;
 
 /** Each bridge's typical raise in seconds, by its id. */
 export type TypicalRaises = ReadonlyMap<string, number | null>;
@@ -18,8 +18,8 @@ export interface Outlook {
 }
 
 /** How long before a vessel crosses the bridge begins to rise. */
-export function halfRaise(raises: TypicalRaises, bridgeId: string): number {
-  return ((raises.get(bridgeId) ?? USUAL_RAISE_SEC) * SECOND) / 2;
+export function halfRaise(typicalSec?: number | null): number {
+  return ((typicalSec ?? USUAL_RAISE_SEC) * SECOND) / 2;
 }
 
 function motionOf(track: Track, bridge: ChannelBridge): Vessel['motion'] {
@@ -47,7 +47,7 @@ export function etaMinOf(
 
   const distanceM = Math.abs(bridge.alongM - track.alongM);
   const crossesAt = track.fix.at + distanceM / (track.leg.paceKn * KNOT);
-  const risesAt = crossesAt - halfRaise(typicalRaises, bridge.id);
+  const risesAt = crossesAt - halfRaise(typicalRaises.get(bridge.id));
   return Math.max(0, Math.round((risesAt - now) / MINUTE));
 }
 
