@@ -9,7 +9,7 @@ import type { Log } from '../../telemetry/log';
 import { createDecoder, type AisMessage } from './decoder';
 
 /** A sentence has 82 characters at most. The rest is room for a tag block. */
-const LONGEST_LINE = 1024;
+const LINE_LIMIT = { maxLength: 1024, skipOverflow: true };
 const RECONNECT_AFTER = SECOND;
 /** A receiver that loses power never closes its end. */
 const GIVE_UP_AFTER = MINUTE;
@@ -18,12 +18,10 @@ type OnMessage = (message: AisMessage) => void;
 
 export function readMessages(bytes: Readable, onMessage: OnMessage): Readable {
   const decode = createDecoder();
-  return bytes
-    .pipe(split({ maxLength: LONGEST_LINE, skipOverflow: true }))
-    .on('data', (line: string) => {
-      const message = decode(line);
-      if (message) onMessage(message);
-    });
+  return bytes.pipe(split(LINE_LIMIT)).on('data', (line: string) => {
+    const message = decode(line);
+    if (message) onMessage(message);
+  });
 }
 
 /** Returns the function that hangs up. */

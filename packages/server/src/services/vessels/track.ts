@@ -51,7 +51,7 @@ export interface Track {
   /** When it was last under way or waiting. */
   activeAt: number;
   /** The bridges that have had a heads-up, and which way it was going. */
-  announced: Record<string, { at: number; direction: Direction }>;
+  announced: { bridgeId: string; direction: Direction; at: number }[];
 }
 
 function isWatched({ offset, fix }: Track, now: number): boolean {
@@ -119,13 +119,11 @@ function stillAnnounced(
 ): Track['announced'] {
   const brokeJourney = at - activeAt > SILENT_AFTER;
   const hasGoneFar = leg && Math.abs(alongM - leg.fromM) > HOLDING_ROOM_M;
-  return Object.fromEntries(
-    Object.entries(announced).filter(([, headsUp]) => {
-      const wentBack = hasGoneFar && leg.direction !== headsUp.direction;
-      const lapsed = brokeJourney && at - headsUp.at > HEADS_UP_LAPSES_AFTER;
-      return !wentBack && !lapsed;
-    })
-  );
+  return announced.filter(headsUp => {
+    const wentBack = hasGoneFar && leg.direction !== headsUp.direction;
+    const lapsed = brokeJourney && at - headsUp.at > HEADS_UP_LAPSES_AFTER;
+    return !wentBack && !lapsed;
+  });
 }
 
 /** Null for a vessel that is far from the channel and has not just left it. */
@@ -154,6 +152,6 @@ export function nextTrack(
     leg,
     wait,
     activeAt: !known || leg?.believed || wait ? fix.at : known.activeAt,
-    announced: known ? stillAnnounced(known, leg, movement) : {},
+    announced: known ? stillAnnounced(known, leg, movement) : [],
   };
 }

@@ -1,6 +1,7 @@
 // Follows every vessel of one waterway, and finds the heads-ups that are due.
 // It does no I/O, so the server and the backtest run the very same code.
 
+import { MINUTE } from '@spanlight/shared';
 import type { AisMessage } from '../../gateways/ais/decoder';
 import { etaMinOf, type Outlook } from './approach';
 import type { Channel } from './channel';
@@ -12,6 +13,7 @@ import {
 } from './track';
 
 export const HEADS_UP_WITHIN_MIN = 20;
+const SWEEP_EVERY = MINUTE;
 
 export interface HeadsUp {
   mmsi: string;
@@ -40,13 +42,16 @@ export function createTracker(channel: Channel, saved: Track[] = []): Tracker {
   const names = new Map<string, { name: string; at: number }>();
   const changed = new Map<string, Track>();
   let heardAt: number | null = null;
+  let sweptAt = -Infinity;
 
   function keep(track: Track): void {
     tracks.set(track.mmsi, track);
     changed.set(track.mmsi, track);
   }
 
-  function forgetBefore(oldest: number): void {
+  function sweep(now: number): void {
+    sweptAt = now;
+    const oldest = now - HEADS_UP_LAPSES_AFTER;
     names.forEach(({ at }, mmsi) => at < oldest && names.delete(mmsi));
     tracks.forEach(({ fix }, mmsi) => fix.at < oldest && tracks.delete(mmsi));
   }
@@ -54,19 +59,24 @@ export function createTracker(channel: Channel, saved: Track[] = []): Tracker {
   function announce(track: Track, outlook: Outlook): HeadsUp[] {
     const { mmsi, name: vesselName, leg } = track;
     if (!leg?.believed || !isInChannel(track, outlook.now)) return [];
+    const { direction } = leg;
     const due: HeadsUp[] = [];
-    let { announced } = track;
     for (const bridge of channel.bridges) {
-      if (announced[bridge.id]?.direction === leg.direction) continue;
-      const etaMin = etaMinOf(track, bridge, outlook);
+      const isRepeat = track.announced.some(
+        made => made.bridgeId === bridge.id && made.direction === direction
+      );
+      const etaMin = isRepeat ? null : etaMinOf(track, bridge, outlook);
       if (etaMin === null || etaMin > HEADS_UP_WITHIN_MIN) continue;
       due.push({ mmsi, vesselName, bridgeId: bridge.id, etaMin });
-      announced = {
-        ...announced,
-        [bridge.id]: { at: outlook.now, direction: leg.direction },
-      };
     }
-    if (due.length > 0) keep({ ...track, announced });
+    if (due.length === 0) return due;
+
+    const announced = track.announced
+      .filter(made => !due.some(({ bridgeId }) => bridgeId === made.bridgeId))
+      .concat(
+        due.map(({ bridgeId }) => ({ bridgeId, direction, at: outlook.now }))
+      );
+    keep({ ...track, announced });
     return due;
   }
 
@@ -86,8 +96,9 @@ export function createTracker(channel: Channel, saved: Track[] = []): Tracker {
     },
     takeNews(outlook) {
       if (heardAt === null) return null;
-      forgetBefore(outlook.now - HEADS_UP_LAPSES_AFTER);
-      const headsUps = [...tracks.values()].flatMap(track =>
+      if (outlook.now - sweptAt >= SWEEP_EVERY) sweep(outlook.now);
+      // Only on a fresh report: a vessel that has gone quiet may have stopped.
+      const headsUps = [...changed.values()].flatMap(track =>
         announce(track, outlook)
       );
       const news = { heardAt, headsUps, tracks: [...changed.values()] };
