@@ -7,7 +7,7 @@ import type { Core } from '../services/core';
 import type { Queues } from './queues';
 import { attempt } from './task';
 
-export const BATCHES_AT_ONCE = 4;
+export const BATCHES_AT_ONCE = 3;
 
 interface AlertDelivery {
   matchNewEvents(): Promise<void>;

@@ -6,7 +6,7 @@ import { apnsGateway } from './apns';
 import { fcmGateway } from './fcm';
 import type { PushGateway } from './gateway';
 
-export type { PushGateway, PushOutcome } from './gateway';
+export type { PushOutcome, SendPush } from './gateway';
 
 export type PushGateways = Record<DevicePlatform, PushGateway | null>;
 

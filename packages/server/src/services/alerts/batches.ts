@@ -61,11 +61,12 @@ export function readRecipients(
   deviceIds: number[],
   now: number
 ): Promise<Recipient[]> {
+  // Without the extra select, PostgreSQL reads every subscription each time.
+  const pro = sql<boolean>`(select ${isPro(sql.ref('users.uid'), now)})`;
   return db
     .selectFrom('devices')
     .innerJoin('users', 'users.uid', 'devices.uid')
-    .select(['id', 'token', 'users.uid', 'language'])
-    .select(row => isPro(row.ref('users.uid'), now).as('pro'))
+    .select(['id', 'token', 'users.uid', 'language', pro.as('pro')])
     .where('id', '=', row => row.fn.any(row.val(deviceIds)))
     .execute();
 }

@@ -10,7 +10,7 @@ import { findBridge } from '../bridges/findBridge';
 import type { Core } from '../core';
 import type { AlertSubject } from '../outbox/alertEvents';
 
-export const PEOPLE_PER_PAGE = 500;
+export const PEOPLE_PER_PAGE = 1000;
 const BEFORE_ANY_UID = '00000000-0000-0000-0000-000000000000';
 
 const SWITCH_FOR = {
@@ -47,7 +47,8 @@ function audience(
        and w.start_minute <= ${minute} and w.end_minute > ${minute}
        and ${mayHear}
        and not exists (
-         select from users where uid = w.uid and alerts_paused_until > ${at})
+         select from users
+         where uid = w.uid and uid > ${after} and alerts_paused_until > ${at})
      order by w.uid limit ${PEOPLE_PER_PAGE})
     union
     (select uid from down_watches

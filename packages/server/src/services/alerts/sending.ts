@@ -1,7 +1,8 @@
 // Sends one batch. It notes its progress as it goes, so that after a crash
 // only what was in flight is repeated, and retries only the devices that failed.
 
-import type { PushGateways, PushOutcome } from '../../gateways/push';
+import { SECOND } from '@spanlight/shared';
+import type { PushGateways, PushOutcome, SendPush } from '../../gateways/push';
 import type { Core } from '../core';
 import { adviceFor, type Advisers } from './advice';
 import {
@@ -15,20 +16,23 @@ import { ALERT_LASTS, nextAttemptAt, reasonToDrop } from './deliveryRules';
 import { endDownWatches } from './downWatches';
 import { wordAlert } from './wording';
 
-const NOTE_PROGRESS_EVERY = 250;
+const NOTE_PROGRESS_EVERY = SECOND / 4;
 
-interface Result {
-  recipient: Recipient;
-  outcome: PushOutcome;
+/** It has no outcome until the gateway has answered. */
+type Push = Recipient & { outcome?: PushOutcome };
+
+function endedAs(kind: PushOutcome['kind'], pushes: Push[]): Push[] {
+  return pushes.filter(({ outcome }) => outcome?.kind === kind);
 }
 
-function whoseOutcomeWas(
-  kind: PushOutcome['kind'],
-  results: Result[]
-): Recipient[] {
-  return results
-    .filter(({ outcome }) => outcome.kind === kind)
-    .map(({ recipient }) => recipient);
+function stillOwed(pushes: Push[]): number[] {
+  return pushes
+    .filter(({ outcome }) => !outcome || outcome.kind === 'retry')
+    .map(({ id }) => id);
+}
+
+function waitAskedOf({ outcome }: Push): number {
+  return outcome?.kind === 'retry' ? outcome.afterMs : 0;
 }
 
 export function createBatchSender(
@@ -36,110 +40,100 @@ export function createBatchSender(
   gateways: PushGateways,
   advisers: Advisers
 ): (batchId: string) => Promise<void> {
-  /** Everyone with the same language and plan shares one prepared message. */
-  async function push(
+  async function send(
     { event, platform }: DueBatch,
-    recipients: Recipient[],
-    onResult: (result: Result) => void
+    pushes: Push[]
   ): Promise<void> {
     const gateway = gateways[platform];
     if (!gateway) throw new Error(`Push to ${platform} is off in this process`);
     const advice = await adviceFor(event, advisers, clock.now());
-    const senders = new Map<
-      string,
-      Awaited<ReturnType<typeof gateway.prepare>>
-    >();
 
-    for (const { language, pro } of recipients) {
-      if (senders.has(language + pro)) continue;
-      const theirs = pro ? advice : { ...advice, backDownInMin: null };
-      const message = wordAlert(event, theirs, language);
-      senders.set(
-        language + pro,
-        await gateway.prepare(message, event.at + ALERT_LASTS)
-      );
-    }
+    // Everyone with the same language and plan shares one prepared message.
+    const senders: Record<string, Promise<SendPush>> = {};
+    const senderFor = ({ language, pro }: Push): Promise<SendPush> =>
+      (senders[language + pro] ??= gateway.prepare(
+        wordAlert(
+          event,
+          pro ? advice : { ...advice, backDownInMin: null },
+          language
+        ),
+        event.at + ALERT_LASTS
+      ));
+    // All or none, so that no push is left under way when this throws.
+    await Promise.all(new Set(pushes.map(senderFor)));
+
     await Promise.all(
-      recipients.map(recipient =>
-        senders
-          .get(recipient.language + recipient.pro)?.(recipient.token)
-          .then(outcome => onResult({ recipient, outcome }))
-      )
+      pushes.map(async push => {
+        const sendTo = await senderFor(push);
+        push.outcome = await sendTo(push.token);
+        if (push.outcome.kind === 'sent') {
+          metrics.pushDelay.observe((clock.now() - event.at) / SECOND);
+        }
+      })
     );
   }
 
   async function followUp(
     { event, platform }: DueBatch,
-    results: Result[]
+    pushes: Push[]
   ): Promise<void> {
-    for (const outcome of new Set(results.map(result => result.outcome.kind))) {
+    for (const outcome of new Set(pushes.map(push => push.outcome?.kind))) {
+      if (!outcome) continue;
       metrics.pushes.inc(
         { platform, outcome },
-        whoseOutcomeWas(outcome, results).length
+        endedAs(outcome, pushes).length
       );
     }
-    const refusal = results.find(({ outcome }) => outcome.kind === 'refused');
-    if (refusal)
-      log.warn({ platform, ...refusal.outcome }, 'A push was refused');
+    const [refused] = endedAs('refused', pushes);
+    if (refused) {
+      log.warn({ platform, ...refused.outcome }, 'A push was refused');
+    }
 
-    const gone = whoseOutcomeWas('gone', results).map(({ id }) => id);
+    const gone = endedAs('gone', pushes).map(({ id }) => id);
     if (gone.length > 0) {
       await db.deleteFrom('devices').where('id', 'in', gone).execute();
     }
     if (event.subject.kind === 'down') {
-      const told = whoseOutcomeWas('sent', results).map(({ uid }) => uid);
+      const told = endedAs('sent', pushes).map(({ uid }) => uid);
       await endDownWatches(db, told, event.subject);
     }
   }
 
   async function deliver(batch: DueBatch): Promise<void> {
     const { id, event, attempts } = batch;
-    const recipients = await readRecipients(db, batch.deviceIds, clock.now());
-    const owed = new Set(recipients.map(recipient => recipient.id));
-    const results: Result[] = [];
-    let askedWait = 0;
+    const pushes: Push[] = await readRecipients(
+      db,
+      batch.deviceIds,
+      clock.now()
+    );
 
     // The last note, below, reports a database that is out of reach.
     const noting = setInterval(
-      () => void saveProgress(db, id, [...owed]).catch(() => {}),
+      () => saveProgress(db, id, stillOwed(pushes)).catch(() => {}),
       NOTE_PROGRESS_EVERY
     );
     try {
-      await push(batch, recipients, result => {
-        const { recipient, outcome } = result;
-        results.push(result);
-        if (outcome.kind === 'retry')
-          askedWait = Math.max(askedWait, outcome.afterMs);
-        else owed.delete(recipient.id);
-        if (outcome.kind === 'sent') {
-          metrics.pushDelay.observe((clock.now() - event.at) / 1000);
-        }
-      });
+      await send(batch, pushes);
     } finally {
       clearInterval(noting);
+      await followUp(batch, pushes);
+      const askedWait = Math.max(0, ...pushes.map(waitAskedOf));
       const dueAt = nextAttemptAt(event, { attempts, askedWait }, clock.now());
       const retry = { attempts: attempts + 1, due_at: new Date(dueAt) };
-      await followUp(batch, results);
-      await saveProgress(db, id, [...owed], retry);
+      await saveProgress(db, id, stillOwed(pushes), retry);
     }
   }
 
   return async batchId => {
     const batch = await readDueBatch(db, batchId, clock.now());
     if (!batch) return;
+    const { event, platform, deviceIds } = batch;
 
     await advisers.board.reread();
-    const outcome = reasonToDrop(
-      batch.event,
-      advisers.board.statusOf,
-      clock.now()
-    );
+    const outcome = reasonToDrop(event, advisers.board.statusOf, clock.now());
     if (!outcome) return deliver(batch);
 
-    metrics.pushes.inc(
-      { platform: batch.platform, outcome },
-      batch.deviceIds.length
-    );
+    metrics.pushes.inc({ platform, outcome }, deviceIds.length);
     await saveProgress(db, batchId, []);
   };
 }
