@@ -18,7 +18,7 @@ const ENTRY = fileURLToPath(
   new URL('../../packages/server/src/server.ts', import.meta.url)
 );
 
-export const COMMUTERS = 3000;
+export const COMMUTERS = 4000;
 
 export const eventually = check =>
   vi.waitFor(check, { timeout: 40 * SECOND, interval: 50 });
@@ -113,6 +113,16 @@ export async function startCluster() {
       );
       return one + other;
     },
+
+    /** The first process to send PostgreSQL these words when `isTime(it)` holds. */
+    senderOf: (words, isTime = () => true) =>
+      new Promise(resolve => {
+        for (const server of servers) {
+          server.proxy.traffic.removeAllListeners().on('sent', chunk => {
+            if (chunk.includes(words) && isTime(server)) resolve(server);
+          });
+        }
+      }),
 
     async replace(server) {
       servers[servers.indexOf(server)] = await startServer();

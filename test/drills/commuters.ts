@@ -4,8 +4,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../../packages/server/src/db/database';
 
-/** The uid of commuter `n`, as SQL. */
-export const UID = sql`md5(n::text)::uuid`;
+/** The uid of commuter `n`, as SQL. Like a real one, it is a version 4 UUID. */
+export const UID = sql`overlay(md5(n::text) placing '40008' from 13)::uuid`;
 
 export function sessionOf(commuter: number): string {
   return `commuter-${commuter}`;

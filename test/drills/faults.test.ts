@@ -5,7 +5,8 @@ import { beforeAll, describe } from 'vitest';
 import { startCluster } from './cluster';
 import { databaseDrills } from './database';
 import { gatewayDrills } from './gateways';
-import { processDrills } from './processes';
+import { killDrills } from './kills';
+import { shutdownDrills } from './shutdown';
 import { steadyDrills } from './steady';
 
 const cluster = {};
@@ -18,4 +19,5 @@ describe('when a push gateway fails', () => gatewayDrills(cluster));
 // Second, so that it can judge the polls that were made in the meantime.
 describe('with both processes well', () => steadyDrills(cluster));
 describe('when the database is unreachable', () => databaseDrills(cluster));
-describe('when a process ends', () => processDrills(cluster));
+describe('a process that gets SIGKILL', () => killDrills(cluster));
+describe('a process that gets SIGTERM', () => shutdownDrills(cluster));
