@@ -10,6 +10,7 @@ import {
 } from '../packages/server/src/config/settings';
 import { CATALOG } from '../packages/server/src/services/bridges/catalog';
 import { tokenHash } from '../packages/server/src/services/secrets';
+import { typicalDurationSec } from '../packages/server/src/services/status/raiseLog';
 import type { Log } from '../packages/server/src/telemetry/log';
 import type { Host } from './host';
 import { openMemory } from './memory';
@@ -109,6 +110,9 @@ export async function startProduct(
   const { authorities } = simulator;
   const backend = await startBackend({ settings, authorities, clock, log });
   host.backend = backend;
+  simulator.vessels.takeTypicalRaisesFrom(id =>
+    typicalDurationSec(backend.core.db, id)
+  );
   const timekeeper = startTimekeeper(clock, simulator, backend);
 
   const product: Product = {

@@ -2,14 +2,28 @@
 // large type. On each, axe must find nothing serious and no text may be cut
 // off. With SCREENSHOTS set to a folder, it also saves a picture of each.
 
+import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { MINUTE } from '@spanlight/shared';
+import { createInstance } from 'i18next';
 import { seedHistory } from '../../dev/seed/history';
 import { MODERATOR_EMAIL } from '../../dev/simulator/protocol';
-import { openTranslations } from '../../packages/mobile/src/locales';
-import { ADMIN_WORDS } from '../../packages/mobile/src/locales/admin';
 import { mailedCode } from '../support/moderator';
 import { expect, test } from './support/fixtures';
+
+// To Node, the app's package is CommonJS.
+const load = createRequire(import.meta.url);
+const wordsOf = name => load(`../../packages/mobile/src/locales/${name}.ts`);
+
+function translator(lng) {
+  const words = {
+    translation: wordsOf(lng)[lng],
+    ...wordsOf('admin').ADMIN_WORDS[lng],
+  };
+  const translations = createInstance();
+  translations.init({ lng, resources: { [lng]: words } });
+  return translations.t;
+}
 
 const DEVICES = [
   {
@@ -55,7 +69,7 @@ function cutOffTexts() {
 }
 
 for (const { name: deviceName, typeScale = 1, ...device } of DEVICES) {
-  const { t } = openTranslations(device.locale, ADMIN_WORDS);
+  const t = translator(device.locale);
   const startsWith = key => new RegExp(`^${t(key)}`);
 
   function inspector({ page, sees }) {

@@ -263,7 +263,7 @@ export const en = {
         text: 'The last 30 minutes and the next 30',
       },
       duration: {
-        title: 'Typical raise',
+        title: 'Typical duration',
         text: 'How long the wait usually is',
       },
       history: {

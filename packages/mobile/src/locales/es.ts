@@ -276,7 +276,7 @@ export const es: typeof en = {
         text: 'Los últimos 30 minutos y los próximos 30',
       },
       duration: {
-        title: 'Apertura típica',
+        title: 'Duración típica',
         text: 'Cuánto suele durar la espera',
       },
       history: {

@@ -16,6 +16,7 @@ const DAY = {
   action: '#0761E0',
   danger: '#C4211A',
   switchOff: '#8E8E93',
+  toast: '#2C2C2E',
   water: '#C7DFFA',
   ink: {
     primary: '#1C1C1E',
@@ -47,6 +48,7 @@ const NIGHT: Palette = {
   card: '#3A3A3C',
   line: '#38383A',
   rule: '#545458',
+  toast: '#545458',
   water: '#27486B',
   ink: {
     primary: '#FFFFFF',

@@ -26,8 +26,8 @@ export default function DownWatchButton({ id }: { id: string }): ReactElement {
 
   useEffect(() => {
     // A watch that we remember may have ended with the last raise.
-    send(loadAlerts()).catch(() => {});
-  }, [send]);
+    if (watching) send(loadAlerts()).catch(() => {});
+  }, [watching, send]);
 
   const turn = (on: boolean): void =>
     withAccount(() => attempt(() => send(watchUntilDown(id, on))));

@@ -50,12 +50,9 @@ function BridgeRow({ bridge, metres }: PlacedBridge): ReactElement {
           </View>
         </Row>
         {words.cautions.map(caution => (
-          <Pill
-            key={caution}
-            icon={TriangleAlert}
-            tone="caution"
-            label={caution}
-          />
+          <Row key={caution}>
+            <Pill icon={TriangleAlert} tone="caution" label={caution} />
+          </Row>
         ))}
         <Row spread wrap>
           <Copy type="label" ticking>

@@ -33,6 +33,6 @@ export default function RowGroup({
 }
 
 const styles = StyleSheet.create({
-  title: { marginVertical: SPACE.s, marginHorizontal: SPACE.xs },
+  title: { marginBottom: SPACE.m },
   row: { marginHorizontal: SPACE.l },
 });

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../hooks/useAttempt';
-import { SPACE } from '../../theme/metrics';
+import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import Button from './Button';
-import Card from './Card';
 import Copy from './Copy';
+import Row from './Row';
+import Tap from './Tap';
 
 type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -19,7 +19,7 @@ function Note({
   hide,
   isVisible,
 }: NoteProps): ReactElement | null {
-  const borderColor = usePalette().switchOff;
+  const backgroundColor = usePalette().toast;
   if (!isVisible) return null;
 
   function act(): void {
@@ -27,16 +27,25 @@ function Note({
     action?.onPress();
   }
   return (
-    <Card bare role="alert" style={[styles.toast, { borderColor }]}>
-      <Copy type="label" style={styles.text}>
+    <Row role="alert" style={[styles.toast, { backgroundColor }]}>
+      <Copy type="label" ink="onAction" style={styles.text}>
         {text1}
       </Copy>
-      {action && <Button label={action.label} weight="plain" onPress={act} />}
-    </Card>
+      {action && (
+        <Tap onPress={act} style={styles.action}>
+          <Copy type="strong" ink="onAction" centred>
+            {action.label}
+          </Copy>
+        </Tap>
+      )}
+    </Row>
   );
 }
 
 const KINDS = { note: (props: NoteProps) => <Note {...props} /> };
+
+/** Above the action bar and the ad. */
+const LIFT = 84;
 
 export default function Toasts(): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -45,7 +54,7 @@ export default function Toasts(): ReactElement {
       type="note"
       config={KINDS}
       position="bottom"
-      bottomOffset={bottom + 84}
+      bottomOffset={bottom + LIFT}
     />
   );
 }
@@ -53,10 +62,10 @@ export default function Toasts(): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACE.m,
-    paddingRight: SPACE.xs,
+    marginHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.l,
+    borderRadius: RADIUS.card,
   },
-  text: { flex: 1, padding: SPACE.l },
+  text: { flex: 1, paddingVertical: SPACE.l },
+  action: { maxWidth: '45%' },
 });

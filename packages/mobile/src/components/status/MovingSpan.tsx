@@ -64,7 +64,10 @@ export default function MovingSpan({
   return (
     <View
       aria-hidden
-      style={{ width: SPAN.width * scale, height: SPAN.height * scale }}
+      style={[
+        styles.stage,
+        { width: SPAN.width * scale, height: SPAN.height * scale },
+      ]}
     >
       <Drawing color={color}>
         <Path d={SPAN.banks} />
@@ -95,3 +98,8 @@ export default function MovingSpan({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A swung leaf's layer reaches beyond the stage, and must not catch taps there.
+  stage: { overflow: 'hidden' },
+});

@@ -7,6 +7,7 @@ import {
 } from '@spanlight/shared/moderation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Field from '../../components/admin/Field';
 import Button from '../../components/kit/Button';
 import Copy from '../../components/kit/Copy';
@@ -17,6 +18,7 @@ import { problemOf } from '../../helpers/problem';
 import { useAttempt } from '../../hooks/useAttempt';
 import { beginShift, requestCode } from '../../services/moderation';
 import { useAdminSend } from '../../store/admin';
+import { SPACE } from '../../theme/metrics';
 
 export default function CodeSignInScreen(): ReactElement {
   const { t } = useTranslation('admin');
@@ -54,7 +56,9 @@ export default function CodeSignInScreen(): ReactElement {
   return (
     <Frame>
       <Scroller>
-        <SpanMark state="up" tone="accent" size={72} />
+        <View style={styles.mark}>
+          <SpanMark state="up" tone="accent" size={72} />
+        </View>
         <Copy type="display" role="heading">
           {t('signIn.title')}
         </Copy>
@@ -106,3 +110,5 @@ export default function CodeSignInScreen(): ReactElement {
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ mark: { marginTop: 2 * SPACE.xxl } });

@@ -50,7 +50,7 @@ export default function BridgeScreen({
       <ViewSwitch />
       <StatusHero bridge={bridge} look={look} filling={!advanced}>
         {backDown && <BackDownLine prediction={backDown} />}
-        {advanced && (
+        {advanced && look.state !== 'up' && (
           <Copy type="label" ink="secondary" centred>
             <ScheduleLine bridge={bridge} />
           </Copy>

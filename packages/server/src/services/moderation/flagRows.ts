@@ -56,16 +56,15 @@ export async function readFlagRows(
 }
 
 export function countFlags(db: Db, now: number): Promise<FlagPage['counts']> {
-  const count = (
-    what: RawBuilder<unknown>,
-    view: FlagView
-  ): RawBuilder<number> =>
-    sql`(select count(${what})::int from ${FLAGGED} where ${inView(view, now)})`;
+  const count = (view: FlagView): RawBuilder<number> =>
+    sql`(select count(*)::int from flags where ${inView(view, now)})`;
+  const suspended = sql<number>`(select count(distinct users.uid)::int
+    from ${FLAGGED} where ${inView('suspended', now)})`;
   return db
     .selectNoFrom([
-      count(sql`*`, 'open').as('open'),
-      count(sql`distinct users.uid`, 'suspended').as('suspended'),
-      count(sql`*`, 'closed').as('closed'),
+      count('open').as('open'),
+      suspended.as('suspended'),
+      count('closed').as('closed'),
     ])
     .executeTakeFirstOrThrow();
 }

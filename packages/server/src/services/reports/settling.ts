@@ -88,8 +88,6 @@ export async function settleReports(sitting: Sitting): Promise<void> {
   for (const pair of verdicts.confirmed) await confirm(sitting, pair);
 
   const dispute = verdicts.disputed.at(-1)?.second;
-  if (dispute) await flag(tx, dispute.id, 'against_feed', now);
-
   const { waiting } = verdicts;
   const { disputedUntil, waitingReport } = bridge.status;
   const remarks = {
@@ -99,7 +97,7 @@ export async function settleReports(sitting: Sitting): Promise<void> {
       expiresAt: waiting.createdAt + REPORT_LASTS,
     },
   };
-  if (!isDeepStrictEqual(remarks, { disputedUntil, waitingReport })) {
-    await bridge.remark(remarks);
-  }
+  if (isDeepStrictEqual(remarks, { disputedUntil, waitingReport })) return;
+  await bridge.remark(remarks);
+  if (dispute) await flag(tx, dispute.id, 'against_feed', now);
 }
