@@ -86,7 +86,6 @@ export async function startCluster() {
     push,
     spans: outside.spans,
     pollTimes,
-    pushesOf,
     seenDown,
     owedPushes: () => countOwedPushes(db),
 

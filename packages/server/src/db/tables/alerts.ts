@@ -38,7 +38,7 @@ export interface AlertTables {
     subject: object;
     only_uid: string | null;
     pages: Generated<number>;
-    /** The last uid that matching has reached. */
+    /** The last uid that matching has reached, while it is under way. */
     matched_to: string | null;
     matched: Generated<boolean>;
   };

@@ -18,8 +18,15 @@ export function connectionPool(origin: string): ConnectionPool {
   /** Lowered when a new connection fails, until nothing is waiting. */
   let ceiling = MAX_CONNECTIONS;
   let isClosed = false;
+  let nextDispatch: NodeJS.Immediate | null = null;
+
+  /** Replies come in bursts, and posts cost less when started together. */
+  function dispatchSoon(): void {
+    nextDispatch ??= setImmediate(dispatch);
+  }
 
   function dispatch(): void {
+    nextDispatch = null;
     for (const connection of connections) {
       while (connection.hasRoom) {
         const post = waiting.shift();
@@ -33,7 +40,9 @@ export function connectionPool(origin: string): ConnectionPool {
       connections.length < ceiling &&
       connections.every(({ hasAnswered }) => hasAnswered)
     ) {
-      connections.push(new Connection(origin, { onRoom: dispatch, onRetired }));
+      connections.push(
+        new Connection(origin, { onRoom: dispatchSoon, onRetired })
+      );
     }
   }
 

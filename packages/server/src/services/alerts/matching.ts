@@ -82,7 +82,9 @@ export function matchNextPage(
       progress as (
         update alert_events set
           pages = pages + 1,
-          matched_to = (select uid from people order by uid desc limit 1),
+          -- Null after the last page, so that the event keeps nobody's uid.
+          matched_to = (
+            select uid from people order by uid offset ${PEOPLE_PER_PAGE - 1}),
           matched = (select count(*) < ${PEOPLE_PER_PAGE} from people)
         where id = ${event.id}
       )
