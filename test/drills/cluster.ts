@@ -45,10 +45,6 @@ export async function startCluster() {
   const db = openDatabase(database.url, { max: 1 });
   const outside = await openOutside();
   const push = await simulatePush(outside.context);
-  const pollTimes = { seattle: [], florida: [] };
-  for (const [feed, times] of Object.entries(pollTimes)) {
-    outside.polls.on(feed, () => times.push(Date.now()));
-  }
 
   async function startServer() {
     const proxy = await openDatabaseProxy(database.url);
@@ -67,6 +63,11 @@ export async function startCluster() {
 
   const servers = await Promise.all([startServer(), startServer()]);
   await addCommuters(db, COMMUTERS);
+
+  const pollTimes = { seattle: [], florida: [] };
+  for (const [feed, times] of Object.entries(pollTimes)) {
+    outside.polls.on(feed, () => times.push(Date.now()));
+  }
 
   const pushesOf = bridgeId =>
     push.received().filter(sent => sent.bridgeId === bridgeId);
