@@ -46,7 +46,7 @@ async function begin(
     startAt: traffic ? Date.now() - TIME_TO_EARN_FLAGS : undefined,
     settings: live ? REAL_SOURCES : {},
   });
-  if (product.isNew) await seed(product, { live, traffic });
+  if (product.isNew) await seed(product, { traffic });
   if (!live) await product.jumpTo(Math.max(Date.now(), product.clock.now()));
   return { ...product, drop };
 }

@@ -2,49 +2,49 @@
 
 import { randomBytes } from 'node:crypto';
 import { openPool } from '../packages/server/src/db/database';
+import type { Holds } from './simulator/spans';
 
-export interface Memory {
-  /** True the first time that this database is used. */
-  isNew: boolean;
+interface Remembered {
   secretKey: string;
   clockOffset: number;
-  saveClockOffset(offset: number): Promise<void>;
+  holds: Holds;
+}
+
+interface Memory extends Remembered {
+  /** True the first time that this database is used. */
+  isNew: boolean;
+  save(change: Partial<Remembered>): Promise<void>;
   close(): Promise<void>;
 }
 
 export async function openMemory(
   url: string,
-  firstOffset: number
+  clockOffset: number
 ): Promise<Memory> {
   const pool = openPool(url, { max: 1 });
   await pool.query(`
     create schema if not exists simulation;
-    create table if not exists simulation.memory
-      ("secretKey" text not null, "clockOffset" float8 not null)`);
+    create table if not exists simulation.memory (remembered jsonb not null)`);
 
-  const { rows } = await pool.query<Pick<Memory, 'secretKey' | 'clockOffset'>>(
-    'select * from simulation.memory'
-  );
-  const isNew = rows.length === 0;
   const {
-    secretKey = randomBytes(32).toString('hex'),
-    clockOffset = firstOffset,
-  } = rows[0] ?? {};
-  if (isNew) {
-    await pool.query('insert into simulation.memory values ($1, $2)', [
-      secretKey,
-      clockOffset,
-    ]);
-  }
+    rows: [row],
+  } = await pool.query<{ remembered: Remembered }>('table simulation.memory');
+  const first = {
+    secretKey: randomBytes(32).toString('hex'),
+    clockOffset,
+    holds: {},
+  };
+  if (!row)
+    await pool.query('insert into simulation.memory values ($1)', [first]);
 
   return {
-    isNew,
-    secretKey,
-    clockOffset,
-    async saveClockOffset(offset) {
-      await pool.query('update simulation.memory set "clockOffset" = $1', [
-        offset,
-      ]);
+    ...(row?.remembered ?? first),
+    isNew: !row,
+    async save(change) {
+      await pool.query(
+        'update simulation.memory set remembered = remembered || $1',
+        [change]
+      );
     },
     close: () => pool.end(),
   };

@@ -10,7 +10,7 @@ import {
 } from '../packages/server/src/config/settings';
 import { CATALOG } from '../packages/server/src/services/bridges/catalog';
 import { tokenHash } from '../packages/server/src/services/secrets';
-import { typicalDurationSec } from '../packages/server/src/services/status/raiseLog';
+import { typicalDurationSec } from '../packages/server/src/services/history/durations';
 import type { Log } from '../packages/server/src/telemetry/log';
 import type { Host } from './host';
 import { openMemory } from './memory';
@@ -99,6 +99,9 @@ export async function startProduct(
     clock,
     origin: host.origin,
   });
+  for (const hold of Object.entries(memory.holds))
+    simulator.spans.hold(...hold);
+  simulator.spans.events.on('held', holds => void memory.save({ holds }));
   // Served before the server starts, since that polls the feeds at once.
   host.simulator = simulator;
   const settings = readSettings({
@@ -123,7 +126,7 @@ export async function startProduct(
     settle: timekeeper.settle,
     async jumpTo(at) {
       await timekeeper.jumpTo(at);
-      await memory.saveClockOffset(clock.offset());
+      await memory.save({ clockOffset: clock.offset() });
     },
     async stop() {
       await timekeeper.stop();

@@ -30,10 +30,11 @@ async function earnFlags({ simulator, clock, jumpTo }: Product): Promise<void> {
 
 export async function seed(
   product: Product,
-  { live, traffic }: { live: boolean; traffic: boolean }
+  { traffic }: { traffic: boolean }
 ): Promise<void> {
   const { db } = product.backend.core;
   await addModerator(db, MODERATOR_EMAIL, 'en');
-  if (!live) await seedHistory(db, product.clock.now());
-  if (traffic) await earnFlags(product);
+  if (!traffic) return;
+  await seedHistory(db, product.clock.now());
+  await earnFlags(product);
 }

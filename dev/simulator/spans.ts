@@ -1,6 +1,7 @@
 // The true state of every simulated bridge, which the feeds, the cameras and
 // the simulated drivers all look at.
 
+import { EventEmitter } from 'node:events';
 import {
   nextRoutineOpening,
   type Clock,
@@ -13,7 +14,10 @@ export interface Opening {
   downAt: number;
 }
 
+export type Holds = Record<string, SpanState | null>;
+
 export interface Spans {
+  events: EventEmitter<{ held: [Holds] }>;
   stateOf(bridgeId: string): SpanState;
   /** Overrides the boats until it is called with null. */
   hold(bridgeId: string, state: SpanState | null): void;
@@ -26,6 +30,7 @@ export interface Spans {
 
 export function createSpans(clock: Clock): Spans {
   const held = new Map<string, SpanState | null>();
+  const events: Spans['events'] = new EventEmitter();
   const openings = new Map<string, Opening[]>();
 
   function coming(bridgeId: string): Opening[] {
@@ -46,7 +51,11 @@ export function createSpans(clock: Clock): Spans {
       (coming(bridgeId).some(({ upAt }) => upAt <= clock.now())
         ? 'up'
         : 'down'),
-    hold: (bridgeId, state) => void held.set(findBridge(bridgeId).id, state),
+    events,
+    hold(bridgeId, state) {
+      held.set(findBridge(bridgeId).id, state);
+      events.emit('held', Object.fromEntries(held));
+    },
     heldAs: bridgeId => held.get(bridgeId) ?? null,
     open: (bridgeId, duration) => plan(bridgeId, clock.now(), duration),
     request(bridgeId, duration) {

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { CATALOG } from '../../packages/server/src/services/bridges/catalog';
 import { removeModerator } from '../../packages/server/src/services/moderation/roster';
 import { mailedCode, signInModerator } from '../support/moderator';
-import { reporter } from '../support/people';
+import { commuter, reporter } from '../support/people';
 import { tablesHolding } from '../support/tables';
 import { startWorld } from '../support/world';
 
@@ -72,7 +72,7 @@ it('opens no route to a driver, or to a moderator who has been removed', async (
 
 it('flags a pair who keep confirming each other, and voiding undoes their status', async () => {
   const pair = [await reporter(world), await reporter(world)];
-  for (const state of ['down', 'down', 'up']) {
+  for (const state of ['down', 'up', 'up']) {
     await world.advance(11 * MINUTE);
     for (const driver of pair)
       await driver.report('63rd-st', state).expect(200);
@@ -98,6 +98,26 @@ it('flags a pair who keep confirming each other, and voiding undoes their status
     10 * MINUTE
   );
   await pair[0].get('/bridges/63rd-st/raises').expect(200, []);
+});
+
+it('corrects the alert when a false "down" is voided', async () => {
+  const listener = await commuter(world, 'davie-blvd');
+  let report;
+  for (const state of ['up', 'up', 'down', 'down']) {
+    ({ body: report } = await (
+      await reporter(world)
+    ).report('davie-blvd', state));
+    await world.settle();
+  }
+  await world.db
+    .transaction()
+    .execute(tx => world.backend.services.reports.void(tx, report));
+  await world.settle();
+  expect(listener.titles().map(title => title.split(' ').at(-1))).toEqual([
+    'up',
+    'down',
+    'up',
+  ]);
 });
 
 it('voids a strike, suspends and reinstates, and logs each', async () => {

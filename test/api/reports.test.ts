@@ -55,6 +55,22 @@ describe('racing requests', () => {
     ).toBe(5 * MINUTE);
   });
 
+  it("never sign a driver out because another's account is being deleted", async () => {
+    for (const id of [
+      'sunrise-blvd',
+      'commercial-blvd',
+      'ne-163rd-st',
+      'hallandale-beach-blvd',
+    ]) {
+      const [leaving, staying] = await reporters(2);
+      await leaving.report(id, 'up');
+      await Promise.all([
+        staying.report(id, 'up').expect(200),
+        leaving.delete('/account').expect(204),
+      ]);
+    }
+  });
+
   it('make one raise and one alert', async () => {
     const listener = await commuter(world, 'andrews-ave');
     await Promise.all(
@@ -102,6 +118,17 @@ describe('against a fresh feed', () => {
     expect((await drivers[0].account()).reportStrikes).toBe(0);
   });
 
+  it('puts a caution beside it when a second driver backs a rejected one', async () => {
+    for (const driver of await reporters(2)) {
+      await driver.report('ballard', 'up');
+      await world.advance(3 * MINUTE);
+    }
+    expect(await world.statusOf('ballard')).toMatchObject({
+      state: 'down',
+      disputedUntil: expect.any(String),
+    });
+  });
+
   it('suspends for a week at the third strike, also across a deletion', async () => {
     const driver = await reporter(world, 'liar');
     await earnThreeStrikes(driver);
@@ -147,9 +174,11 @@ describe('against a fresh feed', () => {
 
 it('lets drivers speak for a silent feed, which overrides them once it is back', async () => {
   await world.sim.post('/feeds/seattle', { missing: ['fremont'] });
-  await world.advance(6 * MINUTE);
+  const listener = await commuter(world, 'fremont');
+  await world.advance(20 * SECOND);
   for (const driver of await reporters(2)) await driver.report('fremont', 'up');
-  await world.settle();
+  await world.advance(6 * MINUTE);
+  expect(listener.titles()).toEqual(['Fremont Bridge is up']);
   expect(await world.statusOf('fremont')).toMatchObject({
     state: 'up',
     source: 'community',

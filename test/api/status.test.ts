@@ -146,7 +146,7 @@ describe('a failing feed', () => {
 
   it('counts as silent once it is frozen, until a row changes', async () => {
     await world.sim.post('/feeds/florida', { mode: 'frozen' });
-    await world.advance(6 * HOUR);
+    await world.advance(4 * HOUR + MINUTE);
     expect((await world.statusOf('brickell')).state).toBe('unknown');
     expect((await world.api.get('/health')).body).toMatchObject({
       status: 'degraded',

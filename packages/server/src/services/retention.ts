@@ -26,7 +26,10 @@ const RULES: Rule[] = [
 export async function pruneOldRows({ db, clock }: Core): Promise<void> {
   for (const [table, column, keep] of RULES) {
     // A report stays for as long as its strike counts.
-    const spared = table === 'reports' ? sql`strike = 'active'` : sql`false`;
+    const spared =
+      table === 'reports'
+        ? sql`strike = 'active' and uid is not null`
+        : sql`false`;
     await sql`
       delete from ${sql.table(table)}
       where ${sql.ref(column)} < ${new Date(clock.now() - keep)}

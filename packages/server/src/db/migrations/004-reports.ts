@@ -26,6 +26,7 @@ create table confirmations (
   second_report uuid not null references reports on delete cascade,
   bridge_id text not null,
   at timestamptz not null,
+  raise_id integer,
   undo jsonb not null,
   primary key (first_report, second_report)
 );

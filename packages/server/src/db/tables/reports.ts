@@ -31,6 +31,8 @@ export interface ReportTables {
     second_report: string;
     bridge_id: string;
     at: Date;
+    /** The raise that it vouched for, if it said "up". */
+    raise_id: number | null;
     undo: object;
   };
   flags: {

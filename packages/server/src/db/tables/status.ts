@@ -33,7 +33,7 @@ export interface StatusTables {
     id: Generated<number>;
     bridge_id: string;
     up_at: Date;
-    /** False if the bridge was already up when we first looked. */
+    /** False if its start, or a stretch of it, was out of our sight. */
     up_seen: Generated<boolean>;
     down_at: Date | null;
     duration_sec: number | null;

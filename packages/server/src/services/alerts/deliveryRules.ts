@@ -15,7 +15,8 @@ export function reasonToDrop(
   if (subject.kind === 'test' || subject.kind === 'headsUp') return null;
 
   const { state, since, version } = statusOf(subject.bridgeId);
-  const stillHolds = state === subject.kind && Date.parse(since ?? '') === at;
+  const stillHolds =
+    state === subject.kind && Date.parse(since ?? '') === subject.since;
   return version > subject.version && !stillHolds ? 'overtaken' : null;
 }
 

@@ -1,6 +1,7 @@
 // "Tell me when it's down": one alert, with no star and no schedule.
 
 import {
+  aged,
   HOUR,
   Refusal,
   toIso,
@@ -11,7 +12,7 @@ import type { Db } from '../../db/database';
 import { findBridge } from '../bridges/findBridge';
 import type { Core } from '../core';
 import type { ChangeSubject } from '../outbox/alertEvents';
-import { readStatuses } from '../status/statusRows';
+import { readStatuses, toBridgeStatus } from '../status/statusRows';
 
 const WATCH_LASTS = 2 * HOUR;
 
@@ -51,7 +52,7 @@ export function createDownWatches({ db, clock }: Core): DownWatches {
   async function open(tx: Db, uid: string, bridgeId: string): Promise<void> {
     // Locked, so the bridge cannot come down between the check and the insert.
     const [status] = await readStatuses(tx, [bridgeId], { lock: true });
-    if (status?.state !== 'up') {
+    if (!status || aged(toBridgeStatus(status), clock.now()).state !== 'up') {
       throw new Refusal('not_up', 'That bridge is not up.');
     }
     const terms = {

@@ -79,7 +79,8 @@ export function wordAlert(
 
   const { id, name, tz } = findBridge(subject.bridgeId);
   // We don't know the phone's zone, so the time always names its own.
-  const time = `${timeInWords(at, tz, language)} ${zoneInWords(at, tz)}`;
+  const moment = subject.kind === 'headsUp' ? at : subject.since;
+  const time = `${timeInWords(moment, tz, language)} ${zoneInWords(moment, tz)}`;
   const message = (
     title: string,
     tag: string,

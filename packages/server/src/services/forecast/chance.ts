@@ -112,9 +112,9 @@ export function chanceOfRaise(
   evidence: Evidence,
   now: number
 ): number | null {
+  if (inNoRaiseWindow(schedule, now)) return 0;
   const observed = observedWeeks(evidence.own, now, schedule.tz);
   if (observed.length < MIN_WEEKS) return null;
-  if (inNoRaiseWindow(schedule, now)) return 0;
 
   const { samples, coming } = halfHours(schedule, evidence, now);
   const usual = usualRate(samples);

@@ -9,9 +9,9 @@ import {
 import { CATALOG } from '../bridges/catalog';
 import { findBridge } from '../bridges/findBridge';
 import type { Core } from '../core';
-import { readDurations, readPast, readPasts } from '../history/pastRows';
+import { readDurations, typicalDurationSec } from '../history/durations';
+import { readPast, readPasts } from '../history/pastRows';
 import type { Board } from '../status/board';
-import { typicalDurationSec } from '../status/raiseLog';
 import { chanceOfRaise, expectedInMin } from './chance';
 import { neighbourIds } from './halfHours';
 import { REMAINING_SAMPLE, remainingMin } from './remaining';

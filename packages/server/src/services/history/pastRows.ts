@@ -4,7 +4,7 @@
 import { toIso, toIsoOrNull, type RaiseEvent } from '@spanlight/shared';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
-import { JOIN_RAISES_WITHIN } from '../status/raiseLog';
+import { JOIN_RAISES_WITHIN } from '../history/raiseLog';
 import type { Past } from './past';
 import { mergeSpans, type Span } from './spans';
 
@@ -81,22 +81,4 @@ export async function readRaises(
     durationSec: row.duration_sec,
     source: row.source,
   }));
-}
-
-/** The durations of the latest raises that have one, in seconds. */
-export async function readDurations(
-  db: Db,
-  bridgeId: string,
-  count: number
-): Promise<number[]> {
-  const rows = await db
-    .selectFrom('raises')
-    .select('duration_sec')
-    .where('bridge_id', '=', bridgeId)
-    .where('duration_sec', 'is not', null)
-    .orderBy('up_at', 'desc')
-    .limit(count)
-    .$narrowType<{ duration_sec: number }>()
-    .execute();
-  return rows.map(row => row.duration_sec);
 }

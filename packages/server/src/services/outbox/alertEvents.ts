@@ -9,6 +9,7 @@ export interface ChangeSubject {
   kind: SpanState;
   bridgeId: string;
   source: Source;
+  since: number;
   sinceExact: boolean;
   version: number;
 }
@@ -24,6 +25,7 @@ export interface HeadsUpSubject {
 export type AlertSubject = ChangeSubject | HeadsUpSubject | { kind: 'test' };
 
 export interface AlertEvent {
+  /** When we learnt of it. Windows and the alert's five minutes go by this. */
   at: number;
   subject: AlertSubject;
 }
@@ -41,14 +43,14 @@ async function record(
   await announce(tx, 'alerts');
 }
 
-/** The same bridge, state and `since` is one event, however often it is seen. */
+/** One sighting of a bridge's state is one event, however often it is stored. */
 export function recordChange(
   tx: Db,
-  since: number,
-  subject: ChangeSubject
+  event: AlertEvent & { subject: ChangeSubject },
+  seenAt: number
 ): Promise<void> {
-  const key = `${subject.bridgeId} ${subject.kind} ${since}`;
-  return record(tx, { at: since, subject }, { key });
+  const { bridgeId, kind } = event.subject;
+  return record(tx, event, { key: `${bridgeId} ${kind} ${seenAt}` });
 }
 
 export function recordHeadsUp(

@@ -1,7 +1,8 @@
 // Strikes and suspensions, and taking them back.
 
 import { WEEK, type Clock, type SuspensionReason } from '@spanlight/shared';
-import type { Db } from '../../db/database';
+import { sql } from 'kysely';
+import { toDate, type Db } from '../../db/database';
 import { readUser, whileAhead } from '../accounts/profile';
 import type { Errands } from '../outbox/errands';
 import { suspensionLetter } from '../outbox/letters';
@@ -41,6 +42,37 @@ async function reinstate(tx: Db, uid: string): Promise<void> {
     .execute();
 }
 
+/**
+ * Lifts the suspension that ends at `until` if too few strikes are left for it.
+ * Once the account is deleted, that end is all that tells which one it is.
+ */
+async function liftIfUnearned(
+  tx: Db,
+  uid: string | null,
+  until: Date
+): Promise<void> {
+  const served = sql`uid is not distinct from ${uid}
+    and strike = 'served' and strike_served_until = ${until}`;
+  const { rows } = await sql`select id from reports where ${served}`.execute(
+    tx
+  );
+  if (rows.length >= STRIKES_TO_SUSPEND) return;
+
+  await sql`
+    with held as (
+      delete from held_suspensions
+      where reason = 'strikes' and expires_at = ${until} and ${uid === null}
+    ), lifted as (
+      update users set suspended_until = null, suspension_reason = null
+      where suspension_reason = 'strikes' and suspended_until = ${until}
+        and uid = coalesce(${uid}, uid)
+      returning uid
+    )
+    update reports set strike = 'active', strike_served_until = null
+    where ${served} and uid in (select uid from lifted)
+  `.execute(tx);
+}
+
 export function createDiscipline(clock: Clock, errands: Errands): Discipline {
   async function suspend(
     tx: Db,
@@ -69,10 +101,15 @@ export function createDiscipline(clock: Clock, errands: Errands): Discipline {
     reinstate,
 
     async strike(tx, uid, reportId) {
-      await readUser(tx, uid, { lock: true });
+      const user = await readUser(tx, uid, { lock: true });
+      // One that lands during a suspension is served by that suspension.
+      const until = toDate(whileAhead(user.suspended_until, clock.now()));
       await tx
         .updateTable('reports')
-        .set({ strike: 'active' })
+        .set({
+          strike: until ? 'served' : 'active',
+          strike_served_until: until,
+        })
         .where('id', '=', reportId)
         .execute();
       if ((await recount(tx, uid)) >= STRIKES_TO_SUSPEND) {
@@ -87,23 +124,9 @@ export function createDiscipline(clock: Clock, errands: Errands): Discipline {
         .where('id', '=', reportId)
         .returning(['uid', 'strike_served_until'])
         .executeTakeFirstOrThrow();
-      if (!uid) return;
-
-      const user = await readUser(tx, uid, { lock: true });
-      const broughtSuspension =
-        user.suspension_reason === 'strikes' &&
-        whileAhead(user.suspended_until, clock.now()) === until?.toISOString();
-      if (broughtSuspension) {
-        await reinstate(tx, uid);
-        await tx
-          .updateTable('reports')
-          .set({ strike: 'active', strike_served_until: null })
-          .where('uid', '=', uid)
-          .where('strike', '=', 'served')
-          .where('strike_served_until', '=', until)
-          .execute();
-      }
-      await recount(tx, uid);
+      if (until && until.getTime() > clock.now())
+        await liftIfUnearned(tx, uid, until);
+      if (uid) await recount(tx, uid);
     },
   };
 }

@@ -18,20 +18,27 @@ export interface Sitting {
 }
 
 async function readClaims({ tx, bridge, now }: Sitting): Promise<Claim[]> {
-  const rows = await tx
+  const recent = tx
     .selectFrom('reports')
-    .select(['id', 'uid', 'state', 'status', 'created_at'])
     .where('bridge_id', '=', bridge.status.bridgeId)
     .where('voided', '=', false)
     .where(row =>
       row('status', '=', 'pending').or(
-        row('status', '=', 'confirmed').and(
-          'created_at',
-          '>=',
-          new Date(now - REPORT_LASTS)
-        )
+        'created_at',
+        '>=',
+        new Date(now - REPORT_LASTS)
       )
-    )
+    );
+  // Holds off the deletion of these reporters' accounts until we are done.
+  await tx
+    .selectFrom('users')
+    .select('uid')
+    .where('uid', 'in', recent.select('uid'))
+    .forKeyShare()
+    .execute();
+
+  const rows = await recent
+    .select(['id', 'uid', 'state', 'status', 'created_at'])
     .orderBy('created_at')
     .execute();
   return rows.map(row => ({ ...row, createdAt: row.created_at.getTime() }));
@@ -70,6 +77,7 @@ async function confirm(
       second_report: second.id,
       bridge_id: bridge.status.bridgeId,
       at: new Date(at),
+      raise_id: state === 'up' ? bridge.status.raiseId : null,
       undo,
     })
     .execute();

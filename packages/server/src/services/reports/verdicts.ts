@@ -29,7 +29,7 @@ export interface Verdicts {
   confirmed: Pair[];
   /** Two drivers agree, but a fresh feed says otherwise. */
   disputed: Pair[];
-  /** The latest report that a second driver could still confirm. */
+  /** A report that a second driver could confirm, news before an echo. */
   waiting: Claim | null;
 }
 
@@ -61,7 +61,7 @@ function pairsAmong(claims: Claim[]): Pair[] {
   });
 }
 
-/** `claims` are the bridge's pending and confirmed reports, oldest first. */
+/** `claims` are the bridge's pending and recent reports, oldest first. */
 export function judge(claims: Claim[], status: Reading, now: number): Verdicts {
   const isOver = (claim: Claim): boolean =>
     now - claim.createdAt > REPORT_LASTS;
@@ -69,29 +69,37 @@ export function judge(claims: Claim[], status: Reading, now: number): Verdicts {
   const rejected = pending.filter(claim => feedContradicts(claim, status, now));
 
   // A deleted account's report backs nothing: its owner may be back as another.
-  const standing = claims.filter(
-    claim =>
-      claim.uid !== null &&
-      !isOver(claim) &&
-      !rejected.includes(claim) &&
-      !isOutdated(claim, status)
+  const current = claims.filter(
+    claim => claim.uid !== null && !isOver(claim) && !isOutdated(claim, status)
   );
-  const pairs = pairsAmong(standing);
-  const paired = new Set(pairs.flatMap(({ first, second }) => [first, second]));
+  const standing = current.filter(
+    claim => claim.status !== 'rejected' && !rejected.includes(claim)
+  );
   const feedState = freshFeedState(status, now);
   const defiesFeed = ({ second }: Pair): boolean =>
     feedState !== null && feedState !== second.state;
+
+  const confirmed = pairsAmong(standing).filter(pair => !defiesFeed(pair));
+  // A rejected report counts here: a stuck feed rejects every honest one.
+  const disputed = pairsAmong(current).filter(defiesFeed);
+  const paired = [...confirmed, ...disputed].flatMap(({ first, second }) => [
+    first,
+    second,
+  ]);
+  const lone = standing.filter(
+    claim => claim.status === 'pending' && !paired.includes(claim)
+  );
 
   return {
     rejected,
     expired: pending.filter(
       claim => isOver(claim) && !rejected.includes(claim)
     ),
-    confirmed: pairs.filter(pair => !defiesFeed(pair)),
-    disputed: pairs.filter(defiesFeed),
+    confirmed,
+    disputed,
     waiting:
-      standing.findLast(
-        claim => claim.status === 'pending' && !paired.has(claim)
-      ) ?? null,
+      lone.findLast(claim => claim.state !== status.state) ??
+      lone.at(-1) ??
+      null,
   };
 }

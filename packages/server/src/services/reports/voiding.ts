@@ -1,7 +1,33 @@
-// Takes a report out of play, and undoes the status that it set.
+// Takes a report out of play, and undoes the status and the raise that it made.
 
+import { HOUR } from '@spanlight/shared';
+import { sql } from 'kysely';
+import { removeReportedRaise } from '../history/raiseLog';
 import type { Undo } from '../status/lockedBridge';
 import { settleReports, type Sitting } from './settling';
+
+async function undoConfirmations({ tx, bridge }: Sitting): Promise<void> {
+  // Newest first: undoing one can uncover an earlier one that is void too.
+  const confirmations = await tx
+    .selectFrom('confirmations')
+    .innerJoin('reports as first', 'first.id', 'first_report')
+    .innerJoin('reports as second', 'second.id', 'second_report')
+    .select(['at', 'undo', 'raise_id'])
+    .select(sql<boolean>`"first".voided or "second".voided`.as('isVoid'))
+    .where('confirmations.bridge_id', '=', bridge.status.bridgeId)
+    .orderBy('at', 'desc')
+    .execute();
+  const stillVouchedFor = new Set(
+    confirmations.filter(({ isVoid }) => !isVoid).map(row => row.raise_id)
+  );
+
+  for (const { at, undo, raise_id, isVoid } of confirmations) {
+    if (!isVoid) continue;
+    await bridge.retract(at.getTime(), undo as Undo);
+    if (raise_id && !stillVouchedFor.has(raise_id))
+      await removeReportedRaise(tx, raise_id);
+  }
+}
 
 export async function voidReport(
   sitting: Sitting,
@@ -9,33 +35,22 @@ export async function voidReport(
 ): Promise<void> {
   const { tx, bridge, now } = sitting;
   const report = await tx
-    .updateTable('reports')
-    .set(row => ({
-      voided: true,
-      status: row
-        .case('status')
-        .when('pending')
-        .then('expired' as const)
-        .else(row.ref('status'))
-        .end(),
-    }))
+    .selectFrom('reports')
+    .selectAll()
     .where('id', '=', reportId)
-    .returning(['state', 'expires_at'])
     .executeTakeFirstOrThrow();
 
-  // Newest first: undoing one can uncover an earlier one that was voided too.
-  const tainted = await tx
-    .selectFrom('confirmations')
-    .innerJoin('reports as first', 'first.id', 'first_report')
-    .innerJoin('reports as second', 'second.id', 'second_report')
-    .select(['at', 'undo'])
-    .where('confirmations.bridge_id', '=', bridge.status.bridgeId)
-    .where(row => row.or([row.ref('first.voided'), row.ref('second.voided')]))
-    .orderBy('at', 'desc')
-    .execute();
-  for (const { at, undo } of tainted) {
-    await bridge.retract(at.getTime(), undo as Undo);
-  }
+  // The same pair's repeats of it go too, or they would hold its status up.
+  await sql`
+    update reports set voided = true,
+      status = case status when 'pending' then 'expired' else status end
+    where id = ${reportId} or (
+      (bridge_id, state, uid, confirmed_by) =
+        (${report.bridge_id}, ${report.state}, ${report.uid}, ${report.confirmed_by})
+      and created_at between ${new Date(+report.created_at - HOUR)}
+        and ${new Date(+report.created_at + HOUR)})
+  `.execute(tx);
+  await undoConfirmations(sitting);
 
   const backedCaution =
     report.state !== bridge.status.state && report.expires_at.getTime() > now;

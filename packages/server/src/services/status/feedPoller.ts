@@ -10,7 +10,7 @@ import { CATALOG } from '../bridges/catalog';
 import type { Core } from '../core';
 import { backOff, showsLife } from './feedRules';
 import { lockBridges } from './lockedBridge';
-import { extendWatch, unwatchSince } from './watchLog';
+import { extendWatch, unwatchSince } from '../history/watchLog';
 
 type FeedRecord = Selectable<Tables['feeds']>;
 
@@ -85,8 +85,12 @@ export function createFeedPoller(
 
   async function disown(tx: Db, since: Date): Promise<void> {
     log.warn({ feed: name, since }, 'A feed is frozen, and counts as silent');
-    await unwatchSince(tx, [...bridgeIds.values()], since);
-    await onFrozen(tx, [...bridgeIds.values()], since);
+    const ids = [...bridgeIds.values()];
+    for (const bridge of await lockBridges(tx, ids, clock.now())) {
+      await bridge.backdateFeed(since.getTime());
+    }
+    await unwatchSince(tx, ids, since);
+    await onFrozen(tx, ids, since);
   }
 
   return async function poll() {

@@ -1,18 +1,18 @@
 // The one door to a status. With the bridge's row locked, the status, the
 // raise and the alert are written in the caller's transaction.
 
+import { STALE_AFTER, type SpanState } from '@spanlight/shared';
 import type { Db } from '../../db/database';
 import { announce } from '../../db/signals';
+import { typicalDurationSec } from '../history/durations';
 import { recordChange } from '../outbox/alertEvents';
 import {
   beginRaise,
   endRaise,
   readRaiseEnd,
-  removeRaise,
   restoreRaiseEnd,
-  typicalDurationSec,
   type RaiseEnd,
-} from './raiseLog';
+} from '../history/raiseLog';
 import {
   readStatuses,
   writeStatus,
@@ -51,17 +51,16 @@ export class LockedBridge {
       // The feed has come round to what the drivers said.
       ...(stateChanged && { disputedUntil: null }),
     });
-    if (step.isNews) {
-      const { bridgeId, version, sinceExact } = this.status;
-      await recordChange(this.tx, observation.at, {
-        kind: observation.state,
-        source: observation.source,
-        bridgeId,
-        version,
-        sinceExact,
-      });
-    }
+    if (step.isNews) await this.alert(observation.state, observation.at);
     return true;
+  }
+
+  /** What a frozen feed has repeated since its last change was no news. */
+  async backdateFeed(lastChangeAt: number): Promise<void> {
+    const { source, fetchedAt } = this.status;
+    if (source === 'official' && (fetchedAt ?? 0) > lastChangeAt) {
+      await this.save({ fetchedAt: lastChangeAt });
+    }
   }
 
   async remark(remarks: Partial<Remarks>): Promise<void> {
@@ -75,11 +74,29 @@ export class LockedBridge {
 
   /** Takes back drivers' observation, unless a later one has replaced it. */
   async retract(observedAt: number, undo: Undo): Promise<void> {
-    const { source, fetchedAt, raiseId, waitingReport } = this.status;
+    const { state, source, fetchedAt, waitingReport } = this.status;
     if (source !== 'community' || fetchedAt !== observedAt) return;
-    if (raiseId !== undo.status.raiseId) await removeRaise(this.tx, raiseId);
     await restoreRaiseEnd(this.tx, undo.status.raiseId, undo.raiseEnd);
     await this.save({ ...undo.status, disputedUntil: null, waitingReport });
+
+    // A false "is down" must not be the last word on people's lock screens.
+    const isFreshlyUp =
+      this.status.state === 'up' &&
+      this.now - (this.status.fetchedAt ?? 0) <= STALE_AFTER;
+    if (state === 'down' && isFreshlyUp) await this.alert('up', this.now);
+  }
+
+  private async alert(kind: SpanState, seenAt: number): Promise<void> {
+    const { bridgeId, source, since, sinceExact, version } = this.status;
+    const subject = {
+      kind,
+      bridgeId,
+      source,
+      since: since ?? seenAt,
+      sinceExact,
+      version,
+    };
+    await recordChange(this.tx, { at: this.now, subject }, seenAt);
   }
 
   private async logRaise(
@@ -91,11 +108,14 @@ export class LockedBridge {
     if (raise === 'ended' || raise === 'endedUntimed') {
       await endRaise(this.tx, raiseId, { at, timed: raise === 'ended' });
     }
-    if (raise !== 'began') return {};
+    if (reading.state !== 'up' || reading.since !== at) return {};
 
+    // Also after a gap in a raise: only time that we saw can be unusually long.
     const typical = await typicalDurationSec(this.tx, bridgeId);
+    const longAfter = unusuallyLongAfter(at, typical);
+    if (raise !== 'began') return { longAfter };
     return {
-      longAfter: unusuallyLongAfter(reading.since ?? at, typical),
+      longAfter,
       raiseId: await beginRaise(this.tx, {
         ...observation,
         bridgeId,

@@ -15,6 +15,9 @@ const FEED_FRESH_FOR = 5 * MINUTE;
 /** Readings further apart than this cannot say when a change happened. */
 const UNBROKEN_WITHIN = 2 * MINUTE;
 
+/** A two-hour watch can be opened on an "up" that is an hour old. */
+const END_AWAITED_FOR = 180 * MINUTE;
+
 export interface Observation {
   state: SpanState;
   source: Source;
@@ -78,8 +81,7 @@ function isNews(
   raise: RaiseStep | null,
   gap: number
 ): boolean {
-  // The end of a raise that was last seen over an hour ago is no news.
-  if (state === 'down') return current.state === 'up' && gap <= UNKNOWN_AFTER;
+  if (state === 'down') return current.state === 'up' && gap <= END_AWAITED_FOR;
   return source === 'community' ? raise === 'began' : current.state === 'down';
 }
 

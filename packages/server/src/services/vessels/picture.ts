@@ -4,7 +4,7 @@
 import { MINUTE, type Radar } from '@spanlight/shared';
 import { findBridge } from '../bridges/findBridge';
 import type { Core } from '../core';
-import { typicalDurationSec } from '../status/raiseLog';
+import { typicalDurationSec } from '../history/durations';
 import { vesselsNear, type TypicalRaises } from './approach';
 import type { Channel } from './channel';
 import { isOnRadar, type Track } from './track';

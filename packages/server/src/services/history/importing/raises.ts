@@ -3,7 +3,7 @@
 
 import { DAY, MINUTE, SECOND } from '@spanlight/shared';
 import { findBridge } from '../../bridges/findBridge';
-import { JOIN_RAISES_WITHIN } from '../../status/raiseLog';
+import { JOIN_RAISES_WITHIN } from '../raiseLog';
 import { median } from '../quantile';
 import { mergeSpans, type Span } from '../spans';
 

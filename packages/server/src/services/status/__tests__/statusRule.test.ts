@@ -45,7 +45,7 @@ it.each([
   ['feed down 0, feed up 1, feed up 9', 'since 1 exact'],
   ['feed down 0, feed up 1, feed down 2', 'since 2 exact ended alert'],
   ['feed down 0, feed up 1, feed down 8', 'since 8 endMissed alert'],
-  ['feed down 0, feed up 1, feed down 99', 'since 99 endMissed'],
+  ['feed down 0, feed up 1, feed down 199', 'since 199 endMissed'],
   ['feed down 0, feed up 1, feed up 30', 'since 30'],
   [
     'feed down 0, feed up 1, feed up 30, feed down 31',

@@ -1,21 +1,20 @@
 // Writes raises as the status rule finds them.
 
-import { SECOND } from '@spanlight/shared';
+import { SECOND, type Source } from '@spanlight/shared';
 import { sql } from 'kysely';
 import { toDate, type Db } from '../../db/database';
-import type { Observation } from './statusRule';
 
 /** Feeds flap. Raises closer together than this are one raise in history. */
 export const JOIN_RAISES_WITHIN = 60 * SECOND;
-
-export const TYPICAL_SAMPLE = 50;
 
 export interface RaiseEnd {
   downAt: number | null;
   durationSec: number | null;
 }
 
-interface RaiseStart extends Observation {
+interface RaiseStart {
+  at: number;
+  source: Source;
   bridgeId: string;
   previousId: number | null;
   upSeen: boolean;
@@ -55,6 +54,8 @@ export async function endRaise(
     .updateTable('raises')
     .set({
       down_at: downAt,
+      // For good, so that joining it to the next raise can't time it after all.
+      up_seen: sql`up_seen and ${timed}`,
       duration_sec: sql`case when up_seen and ${timed}
         then round(extract(epoch from ${downAt}::timestamptz - up_at)) end`,
     })
@@ -89,30 +90,11 @@ export async function restoreRaiseEnd(
     .execute();
 }
 
-export async function removeRaise(db: Db, id: number | null): Promise<void> {
-  await db.deleteFrom('raises').where('id', '=', id).execute();
-}
-
-/** The median of the last 50 raises that have a duration. */
-export async function typicalDurationSec(
-  db: Db,
-  bridgeId: string
-): Promise<number | null> {
-  const { median } = await db
-    .selectFrom(
-      db
-        .selectFrom('raises')
-        .select('duration_sec')
-        .where('bridge_id', '=', bridgeId)
-        .where('duration_sec', 'is not', null)
-        .orderBy('up_at', 'desc')
-        .limit(TYPICAL_SAMPLE)
-        .as('recent')
-    )
-    .select(
-      sql<number | null>`percentile_cont(0.5)
-        within group (order by duration_sec)`.as('median')
-    )
-    .executeTakeFirstOrThrow();
-  return median === null ? null : Math.round(median);
+/** A raise that a feed began stays, whatever becomes of drivers' reports. */
+export async function removeReportedRaise(db: Db, id: number): Promise<void> {
+  await db
+    .deleteFrom('raises')
+    .where('id', '=', id)
+    .where('source', '=', 'community')
+    .execute();
 }
