@@ -129,7 +129,7 @@ for (const { name: deviceName, typeScale = 1, ...device } of DEVICES) {
         settings: { allowsAlerts: false },
       });
       const inspect = inspector(phone);
-      await inspect('bridge-unknown', t('status.unknown'));
+      await inspect('bridge-unknown', t('status.noReport'));
       await phone.tap(t('bridge.alerts'));
       await inspect('sign-in', t('signIn.pitch'));
       await phone.finishSignIn();

@@ -1,7 +1,7 @@
 // The real screens in the system's Chromium, against the real server.
 
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from '../support/chromium';
+import { launchOptions } from '../../dev/chromium';
 
 export default defineConfig({
   globalSetup: './support/setup.ts',

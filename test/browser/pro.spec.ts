@@ -116,6 +116,8 @@ test('Pro tells how long the wait is, and gives a heads-up', async ({
   world,
 }) => {
   await seedHistory(world.db, world.clock.now() - MINUTE);
+  // The tracker reads each bridge's typical raise once a minute.
+  await world.advance(MINUTE);
   const phone = await openPhone();
   await phone.signInAsPro();
   await phone.tap(/^Fremont Bridge/);

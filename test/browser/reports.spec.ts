@@ -41,7 +41,7 @@ test('check 6: a second driver confirms a report, and no coordinate is sent', as
     ...AT_THE_BRIDGE,
     settings: { owner: 'second-driver' },
   });
-  await expect(second.part('hero')).toContainText('Status unknown');
+  await expect(second.part('hero')).toContainText('No recent report');
   await joinIn(second, "Yes, it's up");
   for (const phone of [first, second])
     await expect(phone.heading('Confirmed')).toBeVisible();
@@ -65,7 +65,7 @@ test('check 7: a lone report expires, and changes nothing', async ({
 
   await phone.tap('Back');
   await world.advance(11 * MINUTE);
-  await expect(phone.part('hero')).toContainText('Status unknown');
+  await expect(phone.part('hero')).toContainText('No recent report');
   await phone.tap('Report');
   await phone.sees('Expired');
 });

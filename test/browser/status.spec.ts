@@ -10,7 +10,7 @@ test('check 1: a fresh install lists every bridge, and asks for no sign-in', asy
     await expect(phone.part(`row-${id}`)).toContainText(
       feedId
         ? /Traffic flowing.*Official.*just now/
-        : /Status unknown.*Community.*no data yet/
+        : /No recent report.*Community.*no data yet/
     );
   }
   await expect(phone.text('Sign in')).toBeHidden();

@@ -37,6 +37,14 @@ it.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+it('shows no green for a tapped alert until the server has answered', async () => {
+  const { backend, unmount } = await startApp();
+  unmount();
+  backend.reachable = false;
+  await startOnFremont({ backend });
+  expect(screen.getByTestId('hero')).toHaveTextContent(/May be outdated/);
+});
+
 it('returns to anonymous on a 401', async () => {
   const { backend } = await startOnFremont();
   await press('Star');

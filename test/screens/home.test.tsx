@@ -60,8 +60,11 @@ it('polls every minute while the socket is down, and not while it is up', async 
   expect(ballard()).toHaveTextContent(/Traffic flowing/);
 
   act(() => backend.socket.dropped());
-  await pass(MINUTE);
+  await pass(0);
   expect(ballard()).toHaveTextContent(/Traffic stopped/);
+  backend.setState('ballard', 'down');
+  await pass(MINUTE);
+  expect(ballard()).toHaveTextContent(/Traffic flowing/);
 });
 
 it('catches up at once on coming back to the front', async () => {

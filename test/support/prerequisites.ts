@@ -3,7 +3,7 @@
 
 import { scratchDatabase } from '../../dev/database';
 import { exitWith } from '../../packages/server/src/config/process';
-import { launchOptions } from './chromium';
+import { launchOptions } from '../../dev/chromium';
 
 try {
   launchOptions();

@@ -6,6 +6,7 @@ import type { StreamProps } from '../../../packages/mobile/src/platform/views';
 export default function LiveStream({
   url,
   onPlaying,
+  onStalled,
   onFailed,
 }: StreamProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
@@ -30,6 +31,8 @@ export default function LiveStream({
       muted
       playsInline
       onPlaying={onPlaying}
+      onWaiting={onStalled}
+      onEnded={onFailed}
     />
   );
 }

@@ -2,7 +2,7 @@
 // fails on any console error, and on any request that leaves loopback.
 
 import { test as base, expect } from '@playwright/test';
-import { servePreview } from '../../support/chromium';
+import { servePreview } from '../../../dev/chromium';
 import { startWorld } from '../../support/world';
 import { phoneOn } from './phone';
 

@@ -1,1 +1,1 @@
-export { buildPreview as default } from '../../support/chromium';
+export { buildPreview as default } from '../../../dev/chromium';

@@ -33,9 +33,15 @@ function minutesSince(instant: string | null, now: number): number | null {
     : Math.max(0, Math.floor((now - Date.parse(instant)) / MINUTE));
 }
 
-export function lookOf(held: BridgeStatus, now: number): StatusLook {
+export function lookOf(
+  held: BridgeStatus,
+  now: number,
+  isInDoubt: boolean
+): StatusLook {
   const status = aged(held, now);
-  const freshness = freshnessOf(status, now);
+  const byAge = freshnessOf(status, now);
+  const freshness =
+    byAge === 'fresh' && isInDoubt && status.state === 'down' ? 'stale' : byAge;
   const freshTone = status.state === 'down' ? 'flowing' : 'stopped';
   return {
     state: status.state,

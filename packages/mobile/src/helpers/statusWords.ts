@@ -24,12 +24,12 @@ export function statusWords(
   { t, length }: Wording
 ): StatusWords {
   const { minutesInState, ageMin } = look;
+  const wantsReport =
+    look.state === 'unknown' && bridge.feedSource === 'community';
 
   function detail(): string {
     if (minutesInState === null) {
-      return t(
-        bridge.feedSource === 'community' ? 'status.noReport' : 'status.noData'
-      );
+      return t(wantsReport ? 'status.sendOne' : 'status.noData');
     }
     const time = length(minutesInState);
     return look.sinceExact ? time : t('status.atLeast', { time });
@@ -43,7 +43,7 @@ export function statusWords(
   }
 
   const words = {
-    label: t(`status.${look.state}`),
+    label: t(wantsReport ? 'status.noReport' : `status.${look.state}`),
     detail: detail(),
     source: t(`status.${look.source}`),
     age: age(),

@@ -16,7 +16,7 @@ export function useDistanceSort(): [boolean, (on: boolean) => Promise<void>] {
 
   async function turn(on: boolean): Promise<void> {
     if (!on) return send(stopSortingByDistance());
-    if (typeof (await send(startSortingByDistance())) !== 'string') return;
+    if (await send(startSortingByDistance())) return;
     showToast(t('home.noLocation'), {
       label: t('common.openSettings'),
       onPress: locator.openSettings,

@@ -8,6 +8,6 @@ export function useLook(bridgeId: string): StatusLook {
   return useStored(({ bridges, phone }) => {
     const status = bridges.statuses[bridgeId];
     if (!status) throw new Error(`${bridgeId} is listed without a status`);
-    return lookOf(status, phone.now);
+    return lookOf(status, phone.now, phone.alerted === bridgeId);
   }, shallowEqual);
 }

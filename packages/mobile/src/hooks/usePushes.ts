@@ -3,6 +3,7 @@
 
 import { useEffect } from 'react';
 import { useHost } from '../context/host';
+import { heedAlert } from '../services/bridges';
 import { useSend, useStored } from '../store';
 import { phoneChanged } from '../store/phone';
 import { useInFront } from './useInFront';
@@ -15,8 +16,13 @@ export function usePushes(): void {
   const offline = useStored(state => state.phone.offline);
 
   useEffect(
-    () => push.onMessage(message => void notifications.show(message)),
-    [push, notifications]
+    () =>
+      push.onMessage(message => {
+        void notifications.show(message);
+        if (message.bridgeId)
+          void send(heedAlert(message.bridgeId, Date.parse(message.at)));
+      }),
+    [push, notifications, send]
   );
 
   useEffect(() => {

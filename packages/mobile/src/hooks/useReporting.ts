@@ -6,9 +6,10 @@ import {
   type Report,
   type SpanState,
 } from '@spanlight/shared';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useHost } from '../context/host';
 import { proximityTo, type Proximity } from '../helpers/proximity';
+import type { LocateResult } from '../platform/device';
 import { refreshAccount } from '../services/account';
 import { submitReport } from '../services/reports';
 import { useSend } from '../store';
@@ -23,6 +24,7 @@ interface Reporting {
   /** Set after the five-minute limit refused a report. */
   mayReportAt: string | null;
   checkProximity(): Promise<Proximity>;
+  openSettings(): void;
   report(state: SpanState): void;
 }
 
@@ -35,14 +37,23 @@ export function useReporting({ id, lat, lng }: Bridge): Reporting {
   const [sent, setSent] = useState<Report | null>(null);
   const [mayReportAt, setMayReportAt] = useState<string | null>(null);
 
+  const locating = useRef<Promise<LocateResult> | null>(null);
+  // Not on every return: Android's own permission dialog counts as leaving.
+  const checksOnReturn = useRef(true);
+
   const checkProximity = useCallback(async () => {
-    const found = proximityTo({ lat, lng }, await locator.locate('precise'));
+    // One request at a time, since Android cancels a second permission prompt.
+    locating.current ??= locator.locate('precise');
+    const found = proximityTo({ lat, lng }, await locating.current);
+    locating.current = null;
     setProximity(found);
     return found;
   }, [lat, lng, locator]);
 
   useEffect(() => {
-    if (inFront) void checkProximity();
+    if (!inFront || !checksOnReturn.current) return;
+    checksOnReturn.current = false;
+    void checkProximity();
   }, [inFront, checkProximity]);
 
   async function report(state: SpanState): Promise<void> {
@@ -64,6 +75,10 @@ export function useReporting({ id, lat, lng }: Bridge): Reporting {
     sent,
     mayReportAt,
     checkProximity,
+    openSettings() {
+      checksOnReturn.current = true;
+      locator.openSettings();
+    },
     report: state => attempt(() => report(state)),
   };
 }

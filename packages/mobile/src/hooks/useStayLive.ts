@@ -3,17 +3,16 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useHost } from '../context/host';
 import { loadEntitlement } from '../services/billing';
-import { networkChanged } from '../services/live';
-import { startSortingByDistance } from '../services/position';
+import { followNetwork } from '../services/live';
+import { updatePosition } from '../services/position';
 import { useSend, useStored } from '../store';
 import { isPro } from '../store/selectors';
 import { useInFront } from './useInFront';
 
 export function useStayLive(): void {
-  const { live, network } = useHost();
+  const { live } = useHost();
   const send = useSend();
   const inFront = useInFront();
-  const sortByDistance = useStored(state => state.preferences.sortByDistance);
   const proRanOut = useStored(
     state => !!state.account.entitlement?.pro && !isPro(state)
   );
@@ -22,16 +21,16 @@ export function useStayLive(): void {
   useLayoutEffect(() => {
     if (!inFront) return;
     live.resume();
-    const unwatch = network.watch(online => send(networkChanged(online, live)));
+    const unwatch = send(followNetwork(live));
     return () => {
       unwatch();
       live.suspend();
     };
-  }, [inFront, live, network, send]);
+  }, [inFront, live, send]);
 
   useEffect(() => {
-    if (inFront && sortByDistance) void send(startSortingByDistance());
-  }, [inFront, sortByDistance, send]);
+    if (inFront) void send(updatePosition());
+  }, [inFront, send]);
 
   useEffect(() => {
     // It has most likely been renewed. If we can't ask, it stays closed.

@@ -22,6 +22,8 @@ import PrivacyScreen from '../screens/main/PrivacyScreen';
 import RadarScreen from '../screens/main/RadarScreen';
 import ReportScreen from '../screens/main/ReportScreen';
 import RulesScreen from '../screens/main/RulesScreen';
+import { heedAlert } from '../services/bridges';
+import { useSend } from '../store';
 import { usePalette } from '../theme/palette';
 import { LINKING } from './linking';
 import type { Routes, ScreenProps } from './routes';
@@ -37,15 +39,19 @@ export default function DriverStack(): ReactElement {
   const { notifications } = useHost();
   const { page, isDark } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
+  const send = useSend();
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
     if (!isReady) return;
-    const open = (id: string | null): void =>
-      void (id && navigation.navigate('Bridge', { id }));
+    function open(id: string | null): void {
+      if (!id) return;
+      void send(heedAlert(id));
+      navigation.navigate('Bridge', { id });
+    }
     void notifications.launchBridgeId().then(open);
     return notifications.onTap(open);
-  }, [isReady, navigation, notifications]);
+  }, [isReady, navigation, notifications, send]);
 
   return (
     <NavigationContainer

@@ -20,7 +20,7 @@ export interface Locator {
 }
 
 export interface NetworkState {
-  /** Tells the present state soon after subscribing, then every change. */
+  /** Tells the present state soon after subscribing, then each change of network. */
   watch(listener: (online: boolean) => void): Unsubscribe;
 }
 

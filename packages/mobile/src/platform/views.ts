@@ -24,6 +24,8 @@ export interface RadarMapProps {
 export interface StreamProps {
   url: string;
   onPlaying(): void;
+  /** The picture has stopped, and may start again. */
+  onStalled(): void;
   onFailed(): void;
 }
 

@@ -17,9 +17,16 @@ import { loadEntitlement } from './billing';
 import { loadStars } from './favorites';
 
 export function adoptUser(user: User): Thunk<void> {
-  return send => {
+  return (send, state) => {
+    // A view chosen while offline stands, until another phone chooses one.
+    const isNews = user.viewMode !== state().account.user?.viewMode;
     send(accountChanged({ user }));
-    send(preferred({ language: user.language, viewMode: user.viewMode }));
+    send(
+      preferred({
+        language: user.language,
+        ...(isNews && { viewMode: user.viewMode }),
+      })
+    );
   };
 }
 

@@ -10,6 +10,7 @@ import {
 import { problemOf } from '../helpers/problem';
 import type { Thunk } from '../store';
 import { accountChanged, accountLeft } from '../store/account';
+import { phoneChanged } from '../store/phone';
 import { replies } from '../store/replies';
 
 export function forgetSession(): Thunk {
@@ -21,15 +22,35 @@ export function forgetSession(): Thunk {
   };
 }
 
-export function ask<E extends Endpoint>(
+/** A read of the account that overlapped a write may undo it, so it is repeated. */
+function inOrder<E extends Endpoint>(
   endpoint: E,
   input: CallInput<E>
 ): Thunk<Promise<Reply<E>>> {
   return async (send, state, { backend }) => {
+    if (endpoint.method !== 'get') {
+      const count = (): unknown =>
+        send(phoneChanged({ writes: state().phone.writes + 1 }));
+      count();
+      return backend.call(endpoint, input).finally(count);
+    }
+    const { writes } = state().phone;
+    const reply = await backend.call(endpoint, input);
+    const isCurrent =
+      endpoint.access !== 'account' || state().phone.writes === writes;
+    return isCurrent ? reply : send(inOrder(endpoint, input));
+  };
+}
+
+export function ask<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>
+): Thunk<Promise<Reply<E>>> {
+  return async (send, state) => {
     const askedAs = state().account.user?.uid;
     const isSameAccount = (): boolean => state().account.user?.uid === askedAs;
     try {
-      const reply = await backend.call(endpoint, input);
+      const reply = await send(inOrder(endpoint, input));
       if (endpoint.access === 'anyone' || isSameAccount()) return reply;
       throw new Refusal('unauthorized', 'The account changed meanwhile.');
     } catch (error) {

@@ -35,13 +35,20 @@ export function takeStatuses(statuses: BridgeStatus[]): Thunk<void> {
 }
 
 function orOffline(work: Thunk): Thunk {
-  return send =>
-    send(work).catch(() => void send(phoneChanged({ offline: true })));
+  return (send, state) => {
+    const { heardAt } = state().bridges;
+    return send(work).catch(() => {
+      // An old request that times out says nothing if we have heard since.
+      if (state().bridges.heardAt === heardAt)
+        send(phoneChanged({ offline: true }));
+    });
+  };
 }
 
 /** The light call. It also corrects the phone's clock. */
 export function catchUp(): Thunk {
-  return orOffline(async (send, _state, { clock }) => {
+  return orOffline(async (send, state, { clock }) => {
+    const { alerted } = state().phone;
     const askedAt = clock.now();
     const { serverTime, statuses } = await send(
       ask(endpoints.listStatuses, {})
@@ -50,7 +57,18 @@ export function catchUp(): Thunk {
       send(phoneChanged({ skew: Date.parse(serverTime) - askedAt }));
     }
     send(takeStatuses(statuses));
+    if (state().phone.alerted === alerted)
+      send(phoneChanged({ alerted: null }));
   });
+}
+
+/** An alert knows more than our cache, so its bridge is grey until we have asked. */
+export function heedAlert(bridgeId: string, sentAt = Infinity): Thunk {
+  return (send, state) => {
+    const hasHeardSince = (state().bridges.heardAt ?? 0) > sentAt - 2 * SECOND;
+    if (!hasHeardSince) send(phoneChanged({ alerted: bridgeId }));
+    return send(catchUp());
+  };
 }
 
 export function loadBridges(): Thunk {

@@ -3,6 +3,7 @@
 
 import { MINUTE, SECOND, type RadarWatch } from '@spanlight/shared';
 import type { LiveConnection } from '../platform/backend';
+import type { Unsubscribe } from '../platform/device';
 import type { Thunk } from '../store';
 import { phoneChanged } from '../store/phone';
 import { refreshAccount } from './account';
@@ -51,6 +52,7 @@ export function openLive(): Thunk<Live> {
           if (state().phone.offline) void send(refreshEverything());
         },
         dropped() {
+          if (isConnected) void send(catchUp());
           isConnected = false;
         },
         statuses({ serverTime, statuses }) {
@@ -65,16 +67,16 @@ export function openLive(): Thunk<Live> {
 
     function poll(): void {
       if (state().bridges.list.length === 0) void send(loadBridges());
-      else if (!isConnected) void send(catchUp());
+      else if (!isConnected || state().phone.alerted) void send(catchUp());
       // The server also ends a watch when it cannot reach its database.
       else if (watching) connection?.watch(watching);
     }
 
     function suspend(): void {
       timers.forEach(timer => clearInterval(timer));
+      isConnected = false;
       connection?.close();
       connection = null;
-      isConnected = false;
     }
 
     return {
@@ -99,9 +101,14 @@ export function openLive(): Thunk<Live> {
   };
 }
 
-export function networkChanged(online: boolean, live: Live): Thunk<void> {
-  return (send, state) => {
-    if (!online) send(phoneChanged({ offline: true }));
-    else if (state().phone.offline) live.resume();
+/** Leaving Wi-Fi kills a socket silently, so any change of network reconnects. */
+export function followNetwork(live: Live): Thunk<Unsubscribe> {
+  return (send, _state, { network }) => {
+    let isChange = false;
+    return network.watch(online => {
+      if (!online) send(phoneChanged({ offline: true }));
+      else if (isChange) live.resume();
+      isChange = true;
+    });
   };
 }

@@ -10,6 +10,10 @@ export interface PhoneState {
   /** How far the phone's own clock is behind the server's. */
   skew: number;
   offline: boolean;
+  /** A bridge that an alert has told of, which the server has yet to confirm. */
+  alerted: string | null;
+  /** Rises as each write starts and ends, to spot a read that overlapped one. */
+  writes: number;
   position: Position | null;
   alertPermission: PermissionState;
 }
@@ -18,6 +22,8 @@ const initialState: PhoneState = {
   now: 0,
   skew: 0,
   offline: false,
+  alerted: null,
+  writes: 0,
   position: null,
   alertPermission: 'undetermined',
 };

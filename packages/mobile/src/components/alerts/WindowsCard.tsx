@@ -25,7 +25,8 @@ interface WindowsCardProps {
   saved: WindowDraft[];
   /** Undefined while nothing has been changed. */
   edited: WindowDraft[] | undefined;
-  onEdit(drafts: WindowDraft[] | undefined): void;
+  onEdit(drafts: WindowDraft[]): void;
+  onSaved(drafts: WindowDraft[]): void;
 }
 
 export default function WindowsCard({
@@ -33,6 +34,7 @@ export default function WindowsCard({
   saved,
   edited,
   onEdit,
+  onSaved,
 }: WindowsCardProps): ReactElement {
   const { t } = useWording();
   const send = useSend();
@@ -46,7 +48,7 @@ export default function WindowsCard({
       name === 'other' || !drafts.some(({ start }) => start === draft.start)
   );
 
-  function edit(next: WindowDraft[] | undefined, open: number | null): void {
+  function edit(next: WindowDraft[], open: number | null): void {
     onEdit(next);
     setOpenAt(open);
   }
@@ -59,7 +61,8 @@ export default function WindowsCard({
     if (wrongAt >= 0) return setOpenAt(wrongAt);
     attempt(async () => {
       await send(saveWindows(bridge.id, drafts));
-      edit(undefined, null);
+      onSaved(drafts);
+      setOpenAt(null);
       showToast(t('alerts.saved'));
     });
   }

@@ -24,7 +24,8 @@ function Player({ url }: { url: string }): ReactElement {
   const [phase, setPhase] = useState<'loading' | 'playing' | 'failed'>(
     'loading'
   );
-  // A frozen frame of a lowered bridge would be a wrong green.
+  const { inset } = usePalette();
+  // A frozen frame of a lowered bridge would be a wrong green, so it is covered.
   const offline = useStored(state => state.phone.offline);
 
   useEffect(() => {
@@ -55,12 +56,13 @@ function Player({ url }: { url: string }): ReactElement {
       <Stream
         url={url}
         onPlaying={() => setPhase('playing')}
+        onStalled={() => setPhase('loading')}
         onFailed={() => setPhase('failed')}
       />
       {phase === 'loading' && (
         <ActivityIndicator
           aria-label={t('common.loading')}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: inset }]}
         />
       )}
     </>

@@ -12,6 +12,7 @@ import Copy from '../kit/Copy';
 import Legend from '../kit/Legend';
 
 const AXIS_WIDTH = 26;
+const BAR_SHARE = 0.7;
 const SECTIONS = 4;
 const LABEL_WIDTH = 40;
 
@@ -74,9 +75,9 @@ export default function RaiseBars({
             data={days.map(bar)}
             height={140}
             width={width - AXIS_WIDTH}
-            barWidth={slot * 0.66}
-            spacing={slot * 0.34}
-            initialSpacing={slot * 0.17}
+            barWidth={slot * BAR_SHARE}
+            spacing={slot * (1 - BAR_SHARE)}
+            initialSpacing={0}
             endSpacing={0}
             maxValue={top}
             noOfSections={SECTIONS}
@@ -100,7 +101,10 @@ export default function RaiseBars({
             type="axis"
             ink="secondary"
             centred
-            style={[styles.label, { left: AXIS_WIDTH + slot * (index + 0.5) }]}
+            style={[
+              styles.label,
+              { left: AXIS_WIDTH + slot * (index + BAR_SHARE / 2) },
+            ]}
           >
             {label(day, index)}
           </Copy>

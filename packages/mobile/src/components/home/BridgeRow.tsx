@@ -14,7 +14,7 @@ import { usePalette } from '../../theme/palette';
 import Card from '../kit/Card';
 import Copy from '../kit/Copy';
 import IconButton from '../kit/IconButton';
-import { Star, TriangleAlert } from '../kit/icons';
+import { Hourglass, Star, TriangleAlert } from '../kit/icons';
 import Pill from '../kit/Pill';
 import Row from '../kit/Row';
 import Tap from '../kit/Tap';
@@ -54,6 +54,15 @@ function BridgeRow({ bridge, metres }: PlacedBridge): ReactElement {
             <Pill icon={TriangleAlert} tone="caution" label={caution} />
           </Row>
         ))}
+        {look.waitingReport && look.waitingReport !== look.state && (
+          <Row>
+            <Pill
+              icon={Hourglass}
+              tone="accent"
+              label={wording.t('status.reportWaiting')}
+            />
+          </Row>
+        )}
         <Row spread wrap>
           <Copy type="label" ticking>
             {words.detail}

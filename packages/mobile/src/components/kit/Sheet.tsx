@@ -6,7 +6,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
+  useContext,
   useEffect,
   useRef,
   type PropsWithChildren,
@@ -14,6 +16,8 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useWording } from '../../hooks/useWording';
 import { SPACE } from '../../theme/metrics';
 import Copy from './Copy';
@@ -44,7 +48,15 @@ export default function Sheet({
 }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    Toast.hide();
+    sheet.current?.present();
+  }, []);
+  useHardwareBack(onClose);
+
+  // A tapped alert can open another screen. The admin build has no navigation.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return (
     <BottomSheetModal

@@ -1,9 +1,10 @@
-// A row that is a switch along its whole width.
+// A row with a switch. Tapping its words turns it too.
 
 import type { ReactElement } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { usePalette } from '../../theme/palette';
 import ListRow, { type ListRowProps } from './ListRow';
+import Row from './Row';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -22,19 +23,28 @@ export default function SwitchRow({
   // Browsers name the thumb's colour twice.
   const thumb = { thumbColor: ink.onAction, activeThumbColor: ink.onAction };
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onTurn(!on)}>
-      <ListRow
-        {...row}
-        aside={
-          <Switch
-            aria-label={row.label}
-            value={on}
-            onValueChange={onTurn}
-            trackColor={{ true: action, false: switchOff }}
-            {...thumb}
-          />
-        }
+    <Row>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onTurn(!on)}
+        style={styles.words}
+      >
+        <ListRow {...row} />
+      </Pressable>
+      <Switch
+        aria-label={row.label}
+        value={on}
+        onValueChange={onTurn}
+        trackColor={{ true: action, false: switchOff }}
+        style={styles.switch}
+        {...thumb}
       />
-    </Pressable>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  switch: { alignSelf: 'center' },
+});

@@ -1,12 +1,12 @@
 // The map of a bridge's vessels, with their list in a sheet over it.
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { Bridge, Radar } from '@spanlight/shared';
+import { otherCrossings, type Bridge, type Radar } from '@spanlight/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHost } from '../../context/host';
-import { useLook } from '../../hooks/useLook';
 import { useWording } from '../../hooks/useWording';
+import { useStored } from '../../store';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import Banner from '../kit/Banner';
@@ -15,7 +15,7 @@ import FinePrint from '../kit/FinePrint';
 import RowGroup from '../kit/RowGroup';
 import SheetGround from '../kit/SheetGround';
 import SheetHandle from '../kit/SheetHandle';
-import SpanMark from '../status/SpanMark';
+import BridgeMarker from './BridgeMarker';
 import VesselLine from './VesselLine';
 import VesselMarker from './VesselMarker';
 import WaterwayChart from './WaterwayChart';
@@ -36,7 +36,7 @@ export default function RadarView({
   const Chart = useHost().RadarMap ?? WaterwayChart;
   const { t } = useWording();
   const { water, inset, isDark } = usePalette();
-  const { state, tone } = useLook(bridge.id);
+  const bridges = useStored(state => state.bridges.list);
   const { vessels, receiver } = radar;
   const { lat, lng } = bridge;
 
@@ -48,12 +48,13 @@ export default function RadarView({
     ...vessels.filter(({ etaMin }) => etaMin !== null),
   ];
   const markers = [
-    {
-      id: bridge.id,
-      lat,
-      lng,
-      view: <SpanMark state={state} tone={tone} size={40} />,
-    },
+    ...[
+      ...otherCrossings(bridge, bridges).map(other => other.bridge),
+      bridge,
+    ].map(one => ({
+      ...one,
+      view: <BridgeMarker bridge={one} isWatched={one === bridge} />,
+    })),
     ...vessels.map(vessel => ({
       ...vessel,
       id: vessel.mmsi,

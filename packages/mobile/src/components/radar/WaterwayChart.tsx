@@ -7,7 +7,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import type { RadarMapProps } from '../../platform/views';
 import { usePalette } from '../../theme/palette';
 
-const MARGIN = 56;
+const MARGIN = 64;
 const MARKER_BOX = 120;
 
 interface Size {

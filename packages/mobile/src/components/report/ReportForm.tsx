@@ -2,13 +2,13 @@
 
 import {
   isAhead,
+  MINUTE,
   spanStateSchema,
   type Bridge,
   type SpanState,
 } from '@spanlight/shared';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHost } from '../../context/host';
 import { useReporting } from '../../hooks/useReporting';
 import { useWording } from '../../hooks/useWording';
 import { useStored } from '../../store';
@@ -34,11 +34,17 @@ export default function ReportForm({
   bridge,
   answer,
 }: ReportFormProps): ReactElement {
-  const { locator } = useHost();
   const { t, phoneTime } = useWording();
   const { tint } = usePalette();
-  const { proximity, busy, sent, mayReportAt, checkProximity, report } =
-    useReporting(bridge);
+  const {
+    proximity,
+    busy,
+    sent,
+    mayReportAt,
+    checkProximity,
+    openSettings,
+    report,
+  } = useReporting(bridge);
   const [chosen, setChosen] = useState<SpanState | null>(null);
   const waitUntil = useStored(({ phone }) =>
     isAhead(mayReportAt, phone.now) ? mayReportAt : null
@@ -71,7 +77,7 @@ export default function ReportForm({
             proximity === 'off'
               ? {
                   label: t('common.openSettings'),
-                  onPress: locator.openSettings,
+                  onPress: openSettings,
                 }
               : { label: t('common.retry'), onPress: checkProximity }
           }
@@ -81,7 +87,7 @@ export default function ReportForm({
         <Banner
           icon={Timer}
           text={t('report.limit', {
-            time: phoneTime(Date.parse(waitUntil) + 59_999),
+            time: phoneTime(Math.ceil(Date.parse(waitUntil) / MINUTE) * MINUTE),
           })}
         />
       )}

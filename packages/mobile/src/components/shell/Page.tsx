@@ -17,6 +17,8 @@ import OfflineBar from './OfflineBar';
 interface PageProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Banners that stay in view, above what scrolls. */
+  pinned?: ReactNode;
   /** Stays in thumb's reach, below what scrolls. */
   footer?: ReactNode;
   /** For content that scrolls itself, such as a list or a map. */
@@ -26,6 +28,7 @@ interface PageProps extends PropsWithChildren {
 export default function Page({
   title,
   subtitle,
+  pinned,
   footer,
   fixed,
   children,
@@ -54,6 +57,7 @@ export default function Page({
         </View>
       </Row>
       <OfflineBar />
+      <View style={styles.pinned}>{pinned}</View>
       {fixed ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
   },
   fill: { flex: 1 },
+  pinned: { gap: SPACE.s, paddingHorizontal: SPACE.gutter },
   footer: {
     borderTopWidth: 1,
     gap: SPACE.s,

@@ -25,16 +25,26 @@ async function askOnlyIfNeeded({ enableHighAccuracy }: Reading): Promise<void> {
   });
 }
 
-async function readPosition(reading: Reading): Promise<LocateResult> {
+async function readPosition(
+  reading: Reading,
+  mayRepeat = true
+): Promise<LocateResult> {
   if (Platform.OS === 'android') await askOnlyIfNeeded(reading);
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
-      ({ coords }) =>
-        resolve({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy,
-        }),
+      ({ coords, timestamp }) => {
+        // iOS first answers with its cached position, whatever age was asked for.
+        const isOld = Date.now() - timestamp > reading.maximumAge + TIMEOUT;
+        resolve(
+          isOld && mayRepeat
+            ? readPosition(reading, false)
+            : {
+                lat: coords.latitude,
+                lng: coords.longitude,
+                accuracyM: coords.accuracy,
+              }
+        );
+      },
       error =>
         resolve(
           error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'

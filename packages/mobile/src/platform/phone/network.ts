@@ -7,7 +7,14 @@ export function createNetworkState(): NetworkState {
   // Left alone, the library pings one of Google's servers every minute.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    watch: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    watch(listener) {
+      let last = '';
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        // It also reports changes of signal strength, which are no news.
+        const network = `${type} ${isConnected}`;
+        if (network !== last) listener(isConnected !== false);
+        last = network;
+      });
+    },
   };
 }

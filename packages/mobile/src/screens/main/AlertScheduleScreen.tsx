@@ -10,6 +10,7 @@ import PauseBanner from '../../components/alerts/PauseBanner';
 import PauseSheet from '../../components/alerts/PauseSheet';
 import PermissionBanner from '../../components/alerts/PermissionBanner';
 import WindowsCard from '../../components/alerts/WindowsCard';
+import SignedOutNotice from '../../components/auth/SignedOutNotice';
 import Button from '../../components/kit/Button';
 import ConfirmSheet from '../../components/kit/ConfirmSheet';
 import FinePrint from '../../components/kit/FinePrint';
@@ -25,7 +26,6 @@ import { refreshAccount } from '../../services/account';
 import { sendTestAlert } from '../../services/alerts';
 import { useSend, useStored } from '../../store';
 import { pausedUntil } from '../../store/selectors';
-import SignedOutNotice from '../../components/auth/SignedOutNotice';
 
 export default function AlertScheduleScreen({
   navigation,
@@ -95,6 +95,14 @@ export default function AlertScheduleScreen({
             onEdit={drafts =>
               setEdits(all => ({ ...all, [bridge.id]: drafts }))
             }
+            // Whatever was changed while the save was under way is kept.
+            onSaved={sent =>
+              setEdits(all =>
+                all[bridge.id] === sent
+                  ? { ...all, [bridge.id]: undefined }
+                  : all
+              )
+            }
           />
         ))}
         <RowGroup>
@@ -118,9 +126,15 @@ export default function AlertScheduleScreen({
   }
 
   return (
-    <Page title={t('alerts.title')}>
-      <PermissionBanner />
-      {paused !== null && <PauseBanner until={paused} />}
+    <Page
+      title={t('alerts.title')}
+      pinned={
+        <>
+          <PermissionBanner />
+          {paused !== null && <PauseBanner until={paused} />}
+        </>
+      }
+    >
       {content()}
       {leaving && (
         <ConfirmSheet

@@ -8,6 +8,7 @@ import type { StreamProps } from '../../views';
 export default function CameraStream({
   url,
   onPlaying,
+  onStalled,
   onFailed,
 }: StreamProps): ReactElement {
   return (
@@ -20,6 +21,8 @@ export default function CameraStream({
       mixWithOthers="mix"
       disableFocus
       onReadyForDisplay={onPlaying}
+      onBuffer={({ isBuffering }) => (isBuffering ? onStalled() : onPlaying())}
+      onEnd={onFailed}
       onError={onFailed}
     />
   );

@@ -3,11 +3,12 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import which from 'which';
+import type { Host } from './host';
 
-const PREVIEW = fileURLToPath(new URL('../../dev/preview', import.meta.url));
+const PREVIEW = fileURLToPath(new URL('preview', import.meta.url));
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchOptions() {
+export function launchOptions(): { executablePath: string; args: string[] } {
   const candidates = process.env.CHROMIUM ? [process.env.CHROMIUM] : NAMES;
   const executablePath = candidates
     .map(name => which.sync(name, { nothrow: true }))
@@ -17,19 +18,19 @@ export function launchOptions() {
       'Chromium was not found. Install it, or set CHROMIUM to its path.'
     );
   }
-  // Belt and braces: the browser itself can reach nothing but loopback.
+  // The browser itself can reach nothing but loopback.
   return {
     executablePath,
     args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
   };
 }
 
-export async function buildPreview() {
+export async function buildPreview(): Promise<void> {
   const { build } = await import('vite');
   await build({ root: PREVIEW });
 }
 
-export function servePreview({ app }) {
+export function servePreview({ app }: Host): void {
   const root = `${PREVIEW}/dist`;
   app.use(express.static(root), (_request, response) =>
     response.sendFile('index.html', { root })
