@@ -101,10 +101,10 @@ export function createBatchSender(
 
   async function deliver(batch: DueBatch): Promise<void> {
     const { id, event, attempts } = batch;
-    const pushes: Push[] = await readRecipients(
-      db,
-      batch.deviceIds,
-      clock.now()
+    const recipients = await readRecipients(db, batch.deviceIds, clock.now());
+    // Pro may have ended since a heads-up was matched.
+    const pushes: Push[] = recipients.filter(
+      ({ pro }) => pro || event.subject.kind !== 'headsUp'
     );
 
     // The last note, below, reports a database that is out of reach.
