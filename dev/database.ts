@@ -11,7 +11,7 @@ config({ quiet: true });
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://localhost/postgres';
 const EXAMPLE = 'DATABASE_URL=postgres://user:password@localhost:5432/postgres';
 
-export interface OwnDatabase {
+interface OwnDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -16,7 +16,7 @@ const requestSchema = z.object({
   assertion: z.string(),
 });
 
-export interface SimulatedGoogleAccount {
+interface SimulatedGoogleAccount {
   /** The JSON that Google's console would give the operator. */
   keyFile: string;
   /** Whether this Authorization header holds an unexpired token of ours. */

@@ -2,7 +2,7 @@
 
 import { useSyncExternalStore } from 'react';
 
-export interface Cell<T> {
+interface Cell<T> {
   get(): T;
   set(value: T): void;
   watch(listener: () => void): () => void;

@@ -35,7 +35,7 @@ interface Tampering {
   key?: KeyObject | Uint8Array;
 }
 
-export interface SimulatedIdentity extends SimPart {
+interface SimulatedIdentity extends SimPart {
   authorities: IdentityAuthorities;
   credentialFor(
     provider: Provider,

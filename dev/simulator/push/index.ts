@@ -16,9 +16,9 @@ import {
 
 const faultRequestSchema = faultOptionsSchema.extend({ fault: faultSchema });
 
-export type ReceivedPush = Delivery & { platform: DevicePlatform };
+type ReceivedPush = Delivery & { platform: DevicePlatform };
 
-export interface SimulatedPush extends Required<SimPart> {
+interface SimulatedPush extends Required<SimPart> {
   /** Oldest first. A push that met a fault or was refused is not among them. */
   received(): ReceivedPush[];
   fail(platform: DevicePlatform, fault: Fault, options?: FaultOptions): void;

@@ -19,7 +19,7 @@ const GENUINE = {
   notAfter: new Date('2200-01-01'),
 };
 
-export interface AppleChain {
+interface AppleChain {
   rootPem: string;
   /** Leaf, intermediate and root. */
   x5c: string[];

@@ -14,12 +14,12 @@ import type { Claims, Notice } from './storefront';
 
 const changeSchema = z.object({ event: z.enum(CHANGES) });
 
-export interface HeldNotice extends Notice {
+interface HeldNotice extends Notice {
   /** Sends it to the server. Throws an HttpFailure if that refuses it. */
   deliver(): Promise<void>;
 }
 
-export interface SimulatedStores extends SimPart {
+interface SimulatedStores extends SimPart {
   authorities: StoreAuthorities;
   /** Lets the event happen, and leaves its notice for the caller to deliver. */
   hold(buyer: string, event: StoreEvent, claims?: Claims): Promise<HeldNotice>;

@@ -29,7 +29,7 @@ const orderSchema = z.object({
 
 type TypicalRaiseOf = (bridgeId: string) => Promise<number | null>;
 
-export interface SimulatedVessels extends Required<SimPart> {
+interface SimulatedVessels extends Required<SimPart> {
   /** Moves every vessel up to the clock, and sends its reports. */
   tick(): Promise<void>;
   /** With the server's own figure, a vessel is placed at exactly its ETA. */

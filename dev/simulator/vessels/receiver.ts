@@ -3,7 +3,7 @@
 import { createServer, type Socket } from 'node:net';
 import { listenOnLoopback } from '../part';
 
-export interface SimReceiver {
+interface SimReceiver {
   port: number;
   /** Resolves once the text is written to every client. */
   send(text: string): Promise<void>;

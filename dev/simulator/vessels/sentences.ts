@@ -7,7 +7,7 @@ import type { Boat } from './boat';
 const UNDER_WAY = 0;
 const MOORED = 5;
 
-export function sentence(fields: AisFields): string {
+function sentence(fields: AisFields): string {
   return `${new ggencoder.AisEncode(fields).nmea}\r\n`;
 }
 

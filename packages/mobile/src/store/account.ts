@@ -18,7 +18,7 @@ export const accountSchema = z.object({
   windows: z.array(alertWindowSchema).nullable(),
   downWatches: z.array(downWatchSchema),
 });
-export type AccountState = z.infer<typeof accountSchema>;
+type AccountState = z.infer<typeof accountSchema>;
 
 const initialState: AccountState = {
   user: null,

@@ -3,7 +3,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Bridge, BridgeStatus } from '@spanlight/shared';
 
-export interface BridgesState {
+interface BridgesState {
   list: Bridge[];
   statuses: Record<string, BridgeStatus>;
   /** When the server was last heard from. */

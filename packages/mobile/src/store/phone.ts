@@ -4,7 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Position } from '@spanlight/shared';
 import type { PermissionState } from '../platform/push';
 
-export interface PhoneState {
+interface PhoneState {
   /** The server's time, as well as we know it. Every rule reads this. */
   now: number;
   /** How far the phone's own clock is behind the server's. */

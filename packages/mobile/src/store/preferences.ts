@@ -12,7 +12,7 @@ export const preferencesSchema = z.object({
   /** Kept here too, so that a new account is no way round an "under 13". */
   ageConfirmed: z.boolean().nullable(),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 const initialState: Preferences = {
   language: null,

@@ -16,7 +16,7 @@ const grantSchema = z.object({
   expires_in: z.number(),
 });
 
-export interface GoogleAccess {
+interface GoogleAccess {
   token(): Promise<string>;
   /** For when Google refuses a token that has not yet expired. */
   forget(): void;

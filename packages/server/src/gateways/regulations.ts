@@ -17,7 +17,7 @@ const titlesSchema = z.object({
   ),
 });
 
-export function parseSection(xml: string, section: string): string[] {
+function parseSection(xml: string, section: string): string[] {
   const element = DomUtils.findOne(
     ({ name, attribs }) => name === 'DIV8' && attribs.N === section,
     parseDocument(xml, { xmlMode: true }).children

@@ -9,7 +9,7 @@ import { startAlertDelivery } from './alertDelivery';
 import type { Queues } from './queues';
 import { attempt, task, type Task } from './task';
 
-export interface Jobs {
+interface Jobs {
   /** In the order in which one's results feed the next. */
   tasks: Task[];
   stop(): Promise<void>;

@@ -3,7 +3,7 @@
 import { Refusal, toIso, type Clock } from '@spanlight/shared';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
-export type RateLimit = (key: string) => Promise<unknown>;
+type RateLimit = (key: string) => Promise<unknown>;
 
 export function perMinute(points: number, clock: Clock): RateLimit {
   const limiter = new RateLimiterMemory({ points, duration: 60 });

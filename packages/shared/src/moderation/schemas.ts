@@ -83,7 +83,7 @@ const logEntrySchema = z.object({
   bridgeName: z.string(),
   tz: timeZoneSchema,
 });
-export type LogEntry = z.infer<typeof logEntrySchema>;
+type LogEntry = z.infer<typeof logEntrySchema>;
 
 export const logPageSchema = z.object({
   items: z.array(logEntrySchema),

@@ -10,7 +10,7 @@ export const UNKNOWN_AFTER = 60 * MINUTE;
 /** A reading from further ahead than this means that our own clock is wrong. */
 const CLOCK_SLACK = 2 * MINUTE;
 
-export type Freshness = 'fresh' | 'stale' | 'unknown';
+type Freshness = 'fresh' | 'stale' | 'unknown';
 
 export function freshnessOf(status: BridgeStatus, now: number): Freshness {
   if (status.state === 'unknown' || !status.fetchedAt) return 'unknown';

@@ -19,7 +19,7 @@ export interface AisMessage {
   name?: string;
 }
 
-export type Decoder = (line: string) => AisMessage | null;
+type Decoder = (line: string) => AisMessage | null;
 
 /** Some receivers put a tag block before the sentence, or more fields after. */
 const SENTENCE =

@@ -14,7 +14,7 @@ const TIME_LIMIT = 4 * SECOND;
 
 const grantSchema = z.object({ refresh_token: z.string() });
 
-export interface AppleTokens {
+interface AppleTokens {
   /** iOS signs in as the app, and Android as a Services ID on Apple's page. */
   clientIds: string[];
   exchange(code: string, clientId: string): Promise<string>;

@@ -23,7 +23,7 @@ const chainSchema = z.tuple([certificateSchema, certificateSchema, z.string()]);
 const datedSchema = z.object({ signedDate: z.number() });
 
 /** Returns the payload, or throws a Refusal. */
-export type OpenSigned = (jws: string) => Promise<unknown>;
+type OpenSigned = (jws: string) => Promise<unknown>;
 
 function fingerprintOf(pem: string): string | null {
   try {

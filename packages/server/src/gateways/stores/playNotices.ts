@@ -30,7 +30,7 @@ interface Expected {
 }
 
 /** Returns the purchase token that the notice is about, if any. */
-export type ReadPlayNotice = (
+type ReadPlayNotice = (
   body: unknown,
   bearerToken: string
 ) => Promise<string | undefined>;

@@ -1,6 +1,6 @@
 // Picks the cited paragraphs out of a section of the federal regulations.
 
-export interface Citation {
+interface Citation {
   section: string;
   letter: string | null;
   numbers: { from: number; to: number } | null;

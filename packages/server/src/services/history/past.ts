@@ -14,7 +14,7 @@ export interface Past {
 }
 
 /** Equal steps on a bridge's wall clock, so a week apart is the same hour. */
-export interface Grid {
+interface Grid {
   tz: TimeZone;
   origin: number;
   step: number;

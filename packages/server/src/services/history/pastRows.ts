@@ -8,7 +8,7 @@ import { JOIN_RAISES_WITHIN } from '../history/raiseLog';
 import type { Past } from './past';
 import { mergeSpans, type Span } from './spans';
 
-export interface BridgePeriod extends Span {
+interface BridgePeriod extends Span {
   bridgeId: string;
 }
 

@@ -22,7 +22,7 @@ export interface Pair {
   second: Claim;
 }
 
-export interface Verdicts {
+interface Verdicts {
   rejected: Claim[];
   expired: Claim[];
   /** Oldest first. */

@@ -14,7 +14,7 @@ import { readHeardAt, readTracks } from './vesselRows';
 const RECEIVER_SILENT_AFTER = 4 * MINUTE;
 const TYPICAL_RAISES_KEEP = MINUTE;
 
-export interface Picture {
+interface Picture {
   radarOf(bridgeId: string): Radar;
   typicalRaises(): Promise<TypicalRaises>;
   reread(): Promise<void>;

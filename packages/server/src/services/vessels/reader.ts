@@ -16,7 +16,7 @@ import { readTracks, saveTracks } from './vesselRows';
 
 const PUBLISH_EVERY = SECOND;
 
-export interface Reader {
+interface Reader {
   run(signal: AbortSignal): Promise<void>;
   /** Does nothing in a process that does not have the duty. */
   publishNow(): Promise<void>;

@@ -15,7 +15,7 @@ import {
 export const HEADS_UP_WITHIN_MIN = 20;
 const SWEEP_EVERY = MINUTE;
 
-export interface HeadsUp {
+interface HeadsUp {
   mmsi: string;
   vesselName: string;
   bridgeId: string;

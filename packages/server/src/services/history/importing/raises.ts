@@ -32,7 +32,7 @@ export function durationSec({ upAt, downAt }: Raise): number | null {
   return downAt === null ? null : Math.round((downAt - upAt) / SECOND);
 }
 
-export function lastSeenUp({ upAt, downAt }: Raise): number {
+function lastSeenUp({ upAt, downAt }: Raise): number {
   return downAt ?? upAt;
 }
 
@@ -99,7 +99,7 @@ export interface StoredRaise extends Raise {
   isTimed: boolean;
 }
 
-export interface Comparison {
+interface Comparison {
   unknown: Raise[];
   /** Stored raises without a duration, by id, each with the log's full record. */
   completions: Map<number, Raise>;

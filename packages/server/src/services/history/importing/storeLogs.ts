@@ -13,7 +13,7 @@ import {
   type StoredRaise,
 } from './raises';
 
-export interface ImportCounts {
+interface ImportCounts {
   added: number;
   known: number;
   /** Known raises that now have the duration which they lacked. */
