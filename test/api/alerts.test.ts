@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND, toIso } from '@spanlight/shared';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { seedHistory } from '../../dev/seed/history';
+import { recordHeadsUp } from '../../packages/server/src/services/outbox/alertEvents';
 import { ALWAYS, commuter, reporter } from '../support/people';
 import { tablesHolding } from '../support/tables';
 import { startWorld } from '../support/world';
@@ -99,6 +100,32 @@ describe('when things fail', () => {
     world.simulator.push.fail('ios', null);
     await world.advance(MINUTE);
     expect(driver.pushes()).toEqual([]);
+  });
+
+  it('a heads-up that is waiting for a retry ends with Pro', async () => {
+    const windows = [{ ...ALWAYS, vesselHeadsUp: true }];
+    const drivers = await Promise.all(
+      [1, 2].map(() => commuter(world, 'nw-5th-st', windows))
+    );
+    for (const driver of drivers) await world.buyPro(driver);
+    world.simulator.push.fail('ios', 500);
+    await recordHeadsUp(world.db, world.clock.now(), {
+      bridgeId: 'nw-5th-st',
+      vesselName: '',
+      etaMin: 15,
+    });
+    await world.settle();
+
+    await world.sim.post('/store/subscription', {
+      uid: drivers[0].uid,
+      event: 'refund',
+    });
+    world.simulator.push.fail('ios', null);
+    await world.advance(MINUTE);
+    expect(drivers.map(driver => driver.titles())).toEqual([
+      [],
+      ['NW 5th Street Bridge may rise in 11 min'],
+    ]);
   });
 
   it('a feed that goes silent and comes back the same alerts nobody', async () => {

@@ -55,6 +55,26 @@ it('returns to anonymous on a 401', async () => {
   expect(screen.getByText('Star')).toBeOnTheScreen();
 });
 
+it('lets no slow refresh undo a star that was set meanwhile', async () => {
+  const watch = jest.fn(() => () => {});
+  const { backend } = await startOnFremont({ network: { watch } });
+  for (const name of ['Star', 'Continue with Google', 'Starred'])
+    await press(name);
+
+  const { call } = backend;
+  backend.call = async (endpoint, input) => {
+    const reply = await call(endpoint, input);
+    if (endpoint.method === 'get')
+      await new Promise(done => setTimeout(done, 2000));
+    return reply;
+  };
+  const [onNetwork] = watch.mock.lastCall;
+  act(() => [false, true].forEach(online => onNetwork(online)));
+  await press('Star');
+  await pass(2500);
+  expect(screen.getByText('Starred')).toBeOnTheScreen();
+});
+
 it('shows a way back from a screen that throws', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await startOnFremont({

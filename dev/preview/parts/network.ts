@@ -12,8 +12,13 @@ import { phone } from '../state/phone';
 const isOnline = (): boolean => navigator.onLine && !phone.get().airplane;
 const online = cell(isOnline());
 
+let { place } = phone.get();
+
+/** A phone that has moved is on another network, so the app looks around again. */
 function recheck(): void {
-  if (online.get() !== isOnline()) online.set(isOnline());
+  const hasMoved = place !== phone.get().place;
+  ({ place } = phone.get());
+  if (hasMoved || online.get() !== isOnline()) online.set(isOnline());
 }
 phone.watch(recheck);
 addEventListener('online', recheck);

@@ -4,7 +4,6 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useHost } from '../context/host';
 import { loadEntitlement } from '../services/billing';
 import { followNetwork } from '../services/live';
-import { updatePosition } from '../services/position';
 import { useSend, useStored } from '../store';
 import { isPro } from '../store/selectors';
 import { useInFront } from './useInFront';
@@ -27,10 +26,6 @@ export function useStayLive(): void {
       live.suspend();
     };
   }, [inFront, live, send]);
-
-  useEffect(() => {
-    if (inFront) void send(updatePosition());
-  }, [inFront, send]);
 
   useEffect(() => {
     // It has most likely been renewed. If we can't ask, it stays closed.

@@ -8,6 +8,7 @@ import type { Thunk } from '../store';
 import { phoneChanged } from '../store/phone';
 import { refreshAccount } from './account';
 import { catchUp, loadBridges, takeStatuses, tick } from './bridges';
+import { updatePosition } from './position';
 import { radarEnded, takeVessels } from './vessels';
 
 const POLL_EVERY = MINUTE;
@@ -24,6 +25,8 @@ export interface Live {
 
 export function refreshEverything(): Thunk {
   return async send => {
+    // Not awaited: a slow fix must not hold up a pull to refresh.
+    void send(updatePosition());
     await Promise.allSettled([
       send(catchUp()),
       send(loadBridges()),

@@ -83,7 +83,6 @@ const logEntrySchema = z.object({
   bridgeName: z.string(),
   tz: timeZoneSchema,
 });
-type LogEntry = z.infer<typeof logEntrySchema>;
 
 export const logPageSchema = z.object({
   items: z.array(logEntrySchema),

@@ -17,7 +17,6 @@ export const vesselSchema = positionSchema.extend({
 export type Vessel = z.infer<typeof vesselSchema>;
 
 export const receiverStateSchema = z.enum(['none', 'silent', 'live']);
-type ReceiverState = z.infer<typeof receiverStateSchema>;
 
 export const radarSchema = z.object({
   receiver: receiverStateSchema,
