@@ -34,16 +34,14 @@ describe('the word that stands', () => {
       conclusive: fc.boolean(),
       statedAt: fc.nat(2),
     });
-    const orders = fc
-      .array(standing, { minLength: 1 })
-      .chain(sent =>
-        fc.tuple(
-          fc.constant(sent),
-          fc.shuffledSubarray([...sent, ...sent], {
-            minLength: 2 * sent.length,
-          })
-        )
-      );
+    const orders = fc.array(standing, { minLength: 1 }).chain(sent =>
+      fc.tuple(
+        fc.constant(sent),
+        fc.shuffledSubarray([...sent, ...sent], {
+          minLength: 2 * sent.length,
+        })
+      )
+    );
     fc.assert(
       fc.property(orders, ([sent, arrived]) => {
         expect(afterNotices(arrived)).toEqual({
