@@ -67,7 +67,13 @@ export async function ownDatabase(name: string): Promise<OwnDatabase> {
   return {
     url: url.href,
     async drop() {
-      await administer(`drop database if exists ${quoted} with (force)`);
+      // Not `with (force)`: an ordinary role may not end an autovacuum worker.
+      await administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = $1 and usename = current_user`,
+        [name]
+      );
+      await administer(`drop database if exists ${quoted}`);
     },
   };
 }
