@@ -172,8 +172,7 @@ export const es: typeof en = {
     unsaved: '¿Descartar los cambios?',
     unsavedText: 'Tienes horarios de alerta sin guardar.',
     discard: 'Descartar',
-    blocked:
-      'Las notificaciones están desactivadas, así que las alertas no llegan a este teléfono.',
+    blocked: 'Sin notificaciones, las alertas no llegan a este teléfono.',
     allow: 'Permitir',
     test: 'Enviar una alerta de prueba',
     testSent: 'La alerta de prueba va en camino.',

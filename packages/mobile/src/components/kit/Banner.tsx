@@ -25,11 +25,13 @@ export default function Banner({
 }: BannerProps): ReactElement {
   const backgroundColor = usePalette().tint[tone];
   return (
-    <Row aria-live="polite" style={[styles.banner, { backgroundColor }]}>
-      <Glyph icon={icon} ink={tone} size={SIZE.smallIcon} />
-      <Copy type="label" ink={tone} style={styles.text}>
-        {text}
-      </Copy>
+    <Row wrap aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      <Row style={styles.message}>
+        <Glyph icon={icon} ink={tone} size={SIZE.smallIcon} />
+        <Copy type="label" ink={tone} style={styles.text}>
+          {text}
+        </Copy>
+      </Row>
       {action && (
         <Tap onPress={() => action.onPress()} style={styles.action}>
           <Copy type="label" ink={tone} centred style={styles.link}>
@@ -42,8 +44,15 @@ export default function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.m },
+  banner: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACE.m,
+  },
+  // With less room than this, the action moves below the words.
+  message: { flexGrow: 1, flexBasis: 190 },
   text: { flex: 1, paddingVertical: 10 },
-  action: { minWidth: SIZE.target, maxWidth: '40%' },
+  action: { minWidth: SIZE.target },
   link: { textDecorationLine: 'underline' },
 });
