@@ -27,6 +27,8 @@ export interface Wording {
   language: Language;
   /** "1 h 5 min" */
   length(minutes: number): string;
+  /** A raise never reads as "0 min". */
+  raiseLength(seconds: number): string;
   distance(metres: number): string;
   /** In the bridge's zone, which is named when the phone's differs. */
   time(at: number | string, tz: TimeZone): string;
@@ -52,6 +54,17 @@ export function foreignZone(at: number, tz: TimeZone): string | null {
   return isSame ? null : zoneInWords(at, tz);
 }
 
+function lengthInWords(minutes: number): string {
+  const length = moment.duration(Math.round(minutes), 'minutes');
+  const [d, h, m] = [
+    Math.floor(length.asDays()),
+    length.hours(),
+    length.minutes(),
+  ];
+  if (d > 0) return `${d} d ${h} h`;
+  return h > 0 ? `${h} h ${m} min` : `${m} min`;
+}
+
 export function wordingFor(t: TFunction, language: Language): Wording {
   function time(instant: number | string, tz: TimeZone): string {
     const at = new Date(instant).getTime();
@@ -69,16 +82,8 @@ export function wordingFor(t: TFunction, language: Language): Wording {
     language,
     time,
     date,
-    length(minutes) {
-      const length = moment.duration(Math.round(minutes), 'minutes');
-      const [d, h, m] = [
-        Math.floor(length.asDays()),
-        length.hours(),
-        length.minutes(),
-      ];
-      if (d > 0) return `${d} d ${h} h`;
-      return h > 0 ? `${h} h ${m} min` : `${m} min`;
-    },
+    length: lengthInWords,
+    raiseLength: seconds => lengthInWords(Math.max(1, seconds / 60)),
     distance(metres) {
       const miles = metres / METRES_PER_MILE;
       return `${Math.max(miles, 0.1).toFixed(miles < 10 ? 1 : 0)} mi`;

@@ -11,7 +11,8 @@ import { catchUp, loadBridges, takeStatuses, tick } from './bridges';
 import { updatePosition } from './position';
 import { radarEnded, takeVessels } from './vessels';
 
-const POLL_EVERY = MINUTE;
+/** How often to ask for what the socket would bring, in case it is down. */
+export const POLL_EVERY = MINUTE;
 
 /** Two clocks further apart than this are checked against the server again. */
 const CLOCK_TOLERANCE = 15 * SECOND;

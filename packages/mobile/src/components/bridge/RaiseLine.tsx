@@ -19,13 +19,13 @@ export default function RaiseLine({
   raise,
   isLatest,
 }: RaiseLineProps): ReactElement {
-  const { t, time, length } = useWording();
+  const { t, time, raiseLength } = useWording();
   const isUpNow =
     useLook(bridge.id).tone === 'stopped' && isLatest && !raise.downAt;
   const lasted =
     raise.durationSec === null
       ? t('history.untimed')
-      : length(Math.max(1, raise.durationSec / 60));
+      : raiseLength(raise.durationSec);
 
   return (
     <Row testID="raise" accessible spread wrap style={styles.line}>

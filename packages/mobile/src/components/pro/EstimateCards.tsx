@@ -13,7 +13,7 @@ export default function EstimateCards({
 }: {
   prediction: Prediction;
 }): ReactElement {
-  const { t, length } = useWording();
+  const { t, length, raiseLength } = useWording();
   const {
     last30Raises,
     next30Probability: chance,
@@ -52,7 +52,7 @@ export default function EstimateCards({
           <Figures
             figures={[
               {
-                value: length(Math.max(1, typicalDurationSec / 60)),
+                value: raiseLength(typicalDurationSec),
                 label: t('pro.median'),
               },
             ]}

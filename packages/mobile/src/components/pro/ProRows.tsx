@@ -4,7 +4,7 @@
 import type { Bridge } from '@spanlight/shared';
 import { useState, type ReactElement } from 'react';
 import { useWording } from '../../hooks/useWording';
-import { useRoutes } from '../../navigation/routes';
+import { useRoutes, type ProScreen } from '../../navigation/routes';
 import { useStored } from '../../store';
 import { isPro } from '../../store/selectors';
 import Banner from '../kit/Banner';
@@ -39,6 +39,11 @@ export default function ProRows({ bridge }: { bridge: Bridge }): ReactElement {
     );
   }
 
+  function open(screen: ProScreen): void {
+    if (pro) routes.navigate(screen, { id });
+    else routes.navigate('Paywall', { id, then: screen });
+  }
+
   function seePro(): void {
     setTeased(null);
     routes.navigate('Paywall', { id });
@@ -49,16 +54,8 @@ export default function ProRows({ bridge }: { bridge: Bridge }): ReactElement {
       <RowGroup>
         {!pro && row('activity', () => setTeased('activity'))}
         {!pro && row('duration', () => setTeased('duration'))}
-        {row('radar', () =>
-          pro
-            ? routes.navigate('Radar', { id })
-            : routes.navigate('Paywall', { id, then: 'Radar' })
-        )}
-        {row('history', () =>
-          pro
-            ? routes.navigate('History', { id })
-            : routes.navigate('Paywall', { id, then: 'History' })
-        )}
+        {row('radar', () => open('Radar'))}
+        {row('history', () => open('History'))}
       </RowGroup>
       {teased && (
         <ConfirmSheet

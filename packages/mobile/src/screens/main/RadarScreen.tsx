@@ -10,11 +10,9 @@ import { useHost } from '../../context/host';
 import { useProOnly } from '../../hooks/useProOnly';
 import { useWording } from '../../hooks/useWording';
 import type { BridgeScreenProps } from '../../navigation/routes';
+import { POLL_EVERY } from '../../services/live';
 import { useRadarQuery } from '../../services/vessels';
 import { useStored } from '../../store';
-
-/** The socket brings each move. This covers for it while it is down. */
-const POLL_EVERY = 60_000;
 
 export default function RadarScreen({
   bridge,

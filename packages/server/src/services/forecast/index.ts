@@ -28,7 +28,7 @@ export interface Forecast {
   predict(bridgeId: string): Promise<Prediction>;
   /** Only while the bridge is freshly up, and enough raises lasted as long. */
   backDownInMin(bridgeId: string): Promise<number | null>;
-  /** Those for which `predict` gives a probability. */
+  /** Those for which `predict` gives a probability outside no-raise windows. */
   bridgesWithHistory(): Promise<Set<string>>;
 }
 

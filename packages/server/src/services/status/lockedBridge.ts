@@ -1,7 +1,7 @@
 // The one door to a status. With the bridge's row locked, the status, the
 // raise and the alert are written in the caller's transaction.
 
-import { STALE_AFTER, type SpanState } from '@spanlight/shared';
+import { freshnessOf, type SpanState } from '@spanlight/shared';
 import type { Db } from '../../db/database';
 import { announce } from '../../db/signals';
 import { typicalDurationSec } from '../history/durations';
@@ -15,6 +15,7 @@ import {
 } from '../history/raiseLog';
 import {
   readStatuses,
+  toBridgeStatus,
   writeStatus,
   type Remarks,
   type StoredStatus,
@@ -82,7 +83,7 @@ export class LockedBridge {
     // A false "is down" must not be the last word on people's lock screens.
     const isFreshlyUp =
       this.status.state === 'up' &&
-      this.now - (this.status.fetchedAt ?? 0) <= STALE_AFTER;
+      freshnessOf(toBridgeStatus(this.status), this.now) === 'fresh';
     if (state === 'down' && isFreshlyUp) await this.alert('up', this.now);
   }
 
